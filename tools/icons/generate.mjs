@@ -1,0 +1,3 @@
+import { writeTabIcons } from './tabIcons.mjs';
+
+await writeTabIcons();
