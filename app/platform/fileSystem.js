@@ -23,8 +23,15 @@ function makeDirectory(path, { isExcludedFromBackup = false } = {}) {
   return fs.mkdir(path, isExcludedFromBackup ? { NSURLIsExcludedFromBackupKey: true } : {});
 }
 
+// unlink is recursive, but rejects when path does not exist.
+async function remove(path) {
+  if (await fs.exists(path)) {
+    await fs.unlink(path);
+  }
+}
+
 /**
- * Reading or removing a missing path rejects. On iOS, moveFile also rejects when the destination exists.
+ * Reading a missing path rejects. On iOS, moveFile also rejects when the destination exists.
  */
 export const fileSystem = {
   documentDirectory: fs.DocumentDirectoryPath,
@@ -32,9 +39,9 @@ export const fileSystem = {
   getFileSize,
   listDirectory,
   makeDirectory,
+  remove,
   exists: fs.exists,
   moveFile: fs.moveFile,
-  remove: fs.unlink,
   readTextFile: path => fs.readFile(path, 'utf8'),
   writeTextFile: (path, text) => fs.writeFile(path, text, 'utf8'),
   hashFile: path => fs.hash(path, 'sha256')

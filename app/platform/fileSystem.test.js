@@ -3,11 +3,13 @@ import { describeOnBoth } from '../../test/native/operatingSystems';
 import { fileSystem } from './fileSystem';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
+  exists: jest.fn(),
   getFSInfo: jest.fn(),
   hash: jest.fn(),
   mkdir: jest.fn(),
   readDir: jest.fn(),
-  stat: jest.fn()
+  stat: jest.fn(),
+  unlink: jest.fn()
 }));
 
 describeOnBoth('fileSystem', () => {
@@ -45,6 +47,22 @@ describeOnBoth('fileSystem', () => {
     await fileSystem.makeDirectory('/documents/downloads');
 
     expect(fs.mkdir).toHaveBeenCalledWith('/documents/downloads', {});
+  });
+
+  it('removes an existing path', async () => {
+    fs.exists.mockResolvedValue(true);
+
+    await fileSystem.remove('/documents/map.png');
+
+    expect(fs.unlink).toHaveBeenCalledWith('/documents/map.png');
+  });
+
+  it('ignores the removal of a missing path', async () => {
+    fs.exists.mockResolvedValue(false);
+
+    await fileSystem.remove('/documents/map.png');
+
+    expect(fs.unlink).not.toHaveBeenCalled();
   });
 
   it('hashes a file with SHA-256', async () => {
