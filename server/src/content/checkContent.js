@@ -1,0 +1,120 @@
+import { distance } from '@turf/distance';
+import { groupBy } from './collections.js';
+import { formatMegabytes, MAX_FOREST_DOWNLOAD_BYTES } from './limits.js';
+import { describeCell, quoteText } from './problems.js';
+import { listRecords } from './records.js';
+import { TABLES } from './tables/index.js';
+import { trailsTable } from './tables/trails.js';
+
+const MAX_ROUTE_START_DISTANCE_KM = 30;
+
+function checkIds(rows, storedIds, errors) {
+  const storedIdsByLowerCase = new Map([...storedIds].map(id => [id.toLowerCase(), id]));
+  const rowsByLowerCase = groupBy(
+    rows.filter(row => row.values.id),
+    row => row.values.id.toLowerCase()
+  );
+
+  for (const [lowerCaseId, [firstRow, ...duplicateRows]] of rowsByLowerCase) {
+    for (const row of duplicateRows) {
+      errors.add(row, `${describeCell(row, 'id')} is already used in row ${firstRow.rowNumber}`);
+    }
+
+    // Spreadsheets capitalise words, which would otherwise publish a second copy of the record.
+    const storedId = storedIdsByLowerCase.get(lowerCaseId);
+    if (storedId && storedId !== firstRow.values.id) {
+      errors.add(
+        firstRow,
+        `${describeCell(firstRow, 'id')} differs only in letter case from the published id "${storedId}"`
+      );
+    }
+  }
+}
+
+/** Returns a description of each reference in `values` that `content` cannot satisfy. */
+function findBrokenReferences(values, content) {
+  const { forest_id: forestId, trail_id: trailId, similar_species: similarIds = [] } = values;
+  const messages = [];
+
+  if (forestId && !content.forests.has(forestId)) {
+    messages.push(`forest_id "${forestId}" is not the id of a forest`);
+  } else if (forestId && trailId && content.trails.get(trailId)?.[0].forest_id !== forestId) {
+    messages.push(`trail_id "${trailId}" is not the id of a trail in forest "${forestId}"`);
+  }
+
+  for (const treeId of similarIds.filter(id => !content.trees.has(id))) {
+    messages.push(`similar_species "${treeId}" is not the id of a tree`);
+  }
+
+  return messages;
+}
+
+function checkReferences(table, rows, content, errors) {
+  for (const row of rows) {
+    findBrokenReferences(row.values, content).forEach(message => errors.add(row, message));
+  }
+
+  const importedKeys = new Set(rows.map(row => row.values[table.keyColumn]));
+  const keptRecords = listRecords(content[table.name]).filter(record => !importedKeys.has(record[table.keyColumn]));
+
+  for (const record of keptRecords) {
+    for (const message of findBrokenReferences(record, content)) {
+      errors.add(
+        table,
+        `after this import, ${message}, but the published record ${quoteText(record[table.keyColumn])} uses it; ` +
+          'include this file to change or prune that record'
+      );
+    }
+  }
+}
+
+function checkDownloadSizes(content, stage, errors) {
+  const trailsByForestId = groupBy(listRecords(content.trails), trail => trail.forest_id);
+
+  for (const forest of listRecords(content.forests)) {
+    const mapHashes = (trailsByForestId.get(forest.id) ?? []).map(trail => trail.map_sha256);
+    const hashes = new Set([forest.hero_sha256, forest.thumbnail_sha256, ...mapHashes].filter(Boolean));
+    const sizeBytes = [...hashes].reduce((sum, sha256) => sum + stage.getImageSizeBytes(sha256), 0);
+
+    if (sizeBytes > MAX_FOREST_DOWNLOAD_BYTES) {
+      errors.add(
+        trailsTable,
+        `the map_file images of forest_id "${forest.id}" make its download ${formatMegabytes(sizeBytes)}; ` +
+          `the limit is ${formatMegabytes(MAX_FOREST_DOWNLOAD_BYTES)}`
+      );
+    }
+  }
+}
+
+function checkRouteStart(row, content, warnings) {
+  const [forest] = content.forests.get(row.values.forest_id) ?? [];
+  if (!row.values.route || forest?.lat == null || forest.lng == null) {
+    return;
+  }
+
+  const distanceKm = distance(row.values.route[0], [forest.lng, forest.lat]);
+  if (distanceKm > MAX_ROUTE_START_DISTANCE_KM) {
+    warnings.add(
+      row,
+      `${describeCell(row, 'gpx_file')} starts ${Math.round(distanceKm)} km from forest "${forest.id}"`
+    );
+  }
+}
+
+/** Applies every rule that spans cells, rows or files. `content` is the content as it will be after the import. */
+export function checkContent(files, content, { storedContent, stage, errors, warnings }) {
+  for (const table of TABLES) {
+    const rows = files.find(file => file.table === table)?.rows ?? [];
+
+    for (const row of rows) {
+      table.checkRow(row, errors);
+      checkRouteStart(row, content, warnings);
+    }
+
+    table.checkRows?.(rows, errors);
+    checkIds(rows, storedContent[table.name].keys(), errors);
+    checkReferences(table, rows, content, errors);
+  }
+
+  checkDownloadSizes(content, stage, errors);
+}

@@ -1,0 +1,91 @@
+import { basename } from 'node:path';
+import { parseCell } from '../cells/cell.js';
+import { normaliseKeyword } from '../cells/keywords.js';
+import { describeCell, getInputErrorMessage, InputError, quoteText } from '../problems.js';
+import { readSheet } from './readSheet.js';
+
+const MAX_TITLE_CELL_COUNT = 2;
+
+// Sorting a whole sheet moves records above its header. Skipping them as titles would let --prune delete them.
+function checkTitleRows({ titleRows, header, fileName }, errors) {
+  for (const { rowNumber, cells } of titleRows) {
+    if (cells.filter(Boolean).length > MAX_TITLE_CELL_COUNT) {
+      errors.add(
+        { fileName, rowNumber },
+        `the row is above the header in row ${header.rowNumber}; move it below or delete it`
+      );
+    }
+  }
+}
+
+function checkHeader({ header, headerNames, fileName }, table, errors) {
+  const location = { fileName, rowNumber: header.rowNumber };
+  const columnNames = Object.keys(table.columns);
+
+  for (const [index, name] of headerNames.entries()) {
+    if (name && !columnNames.includes(name)) {
+      errors.add(
+        location,
+        `column ${quoteText(header.cells[index])} is unknown; the columns are ${columnNames.join(', ')}`
+      );
+    } else if (name && headerNames.indexOf(name) < index) {
+      errors.add(location, `column ${quoteText(header.cells[index])} appears twice`);
+    }
+  }
+
+  const missingNames = table.requiredColumns.filter(name => !headerNames.includes(name));
+  if (missingNames.length > 0) {
+    throw new InputError(`lacks required columns: ${missingNames.join(', ')}`);
+  }
+}
+
+function parseRow({ rowNumber, cells }, { headerNames, fileName, decimalSeparator }, table, errors) {
+  const row = { fileName, rowNumber, cells: {}, values: {} };
+
+  const unnamedCell = cells.find((cell, index) => cell && !headerNames[index]);
+  if (unnamedCell) {
+    errors.add(
+      row,
+      `${quoteText(unnamedCell)} is in a column without a name; a cell that holds the separator needs quotation marks`
+    );
+  }
+
+  for (const [columnName, cellType] of Object.entries(table.columns)) {
+    const index = headerNames.indexOf(columnName);
+    if (index === -1) {
+      continue;
+    }
+
+    row.cells[columnName] = cells[index] ?? '';
+    try {
+      const isRequired = table.requiredColumns.includes(columnName);
+      row.values[columnName] = parseCell(row.cells[columnName], cellType, { isRequired, decimalSeparator });
+    } catch (error) {
+      row.values[columnName] = undefined;
+      errors.add(row, `${describeCell(row, columnName)} ${getInputErrorMessage(error)}`);
+    }
+  }
+
+  return row;
+}
+
+/**
+ * Returns the rows of one content file, or null when the file is unreadable. A row holds the editor's text in
+ * `cells` and the parsed `values`, both by column name. An invalid cell's value is undefined, so later checks skip it.
+ */
+export async function readRows(path, table, errors) {
+  const fileName = basename(path);
+
+  try {
+    const sheet = await readSheet(path, Object.keys(table.columns));
+    const namedSheet = { ...sheet, fileName, headerNames: sheet.header.cells.map(normaliseKeyword) };
+
+    checkTitleRows(namedSheet, errors);
+    checkHeader(namedSheet, table, errors);
+
+    return sheet.dataRows.map(dataRow => parseRow(dataRow, namedSheet, table, errors));
+  } catch (error) {
+    errors.add({ fileName }, `the file ${getInputErrorMessage(error)}`);
+    return null;
+  }
+}

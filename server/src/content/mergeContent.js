@@ -1,0 +1,30 @@
+import { pickProperties } from './collections.js';
+import { indexRecords } from './records.js';
+
+/** Gives each row a value for the columns that its file leaves out: the stored value, or a blank when pruning. */
+export function completeRows({ table, rows }, storedContent, shouldPrune) {
+  const keepsStoredValues = !shouldPrune && table.keyColumn === 'id';
+
+  for (const row of rows) {
+    const storedRecords = keepsStoredValues ? storedContent[table.name].get(row.values.id) : undefined;
+    const [storedValues] = table.toRowValues(storedRecords ?? []);
+
+    row.values = { ...table.blankValues, ...storedValues, ...row.values };
+  }
+}
+
+/** Returns the content as it will be after the import. */
+export function mergeContent(storedContent, files, shouldPrune) {
+  const content = { ...storedContent };
+
+  for (const { table, rows } of files) {
+    const keptEntries = shouldPrune ? [] : storedContent[table.name];
+    const records = rows
+      .flatMap(row => table.toRecords(row.values))
+      .map(record => pickProperties(record, table.recordColumns));
+
+    content[table.name] = new Map([...keptEntries, ...indexRecords(table, records)]);
+  }
+
+  return content;
+}
