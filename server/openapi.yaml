@@ -69,10 +69,12 @@ paths:
           schema: { $ref: '#/components/schemas/Id' }
         - name: from
           in: query
+          allowReserved: true
           description: Matches events that end at or after this instant.
           schema: { $ref: '#/components/schemas/Instant' }
         - name: to
           in: query
+          allowReserved: true
           description: Matches events that start before this instant. It must not be before `from`.
           schema: { $ref: '#/components/schemas/Instant' }
         - name: category
@@ -177,15 +179,20 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   /media/{fileName}:
+    parameters:
+      - name: fileName
+        in: path
+        required: true
+        schema: { type: string, pattern: '^[0-9a-f]{64}\.(jpg|png)$' }
+    head:
+      operationId: getMediaFileHeaders
+      responses:
+        default: { description: The status and headers of `GET`. }
     get:
       operationId: getMediaFile
       summary: A photo or trail map
       description: A file is named after its SHA-256 and never changes, so it may be cached without limit.
       parameters:
-        - name: fileName
-          in: path
-          required: true
-          schema: { type: string, pattern: '^[0-9a-f]{64}\.(jpg|png)$' }
         - name: Range
           in: header
           schema: { type: string, example: bytes=400000- }
@@ -210,6 +217,10 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   /health:
+    head:
+      operationId: getHealthHeaders
+      responses:
+        default: { description: The status and headers of `GET`. }
     get:
       operationId: getHealth
       summary: Whether this instance can reach its database

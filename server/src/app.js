@@ -1,0 +1,30 @@
+import express from 'express';
+import { createAccommodationRoutes } from './accommodation/routes.js';
+import { createEventRoutes } from './events/routes.js';
+import { createForestRoutes } from './forests/routes.js';
+import { createHealthRoutes } from './health/routes.js';
+import { createMiddleware } from './http/middleware.js';
+import { handleError } from './http/problems.js';
+import { createMediaRoutes } from './media/routes.js';
+import { createPlaceRoutes } from './places/routes.js';
+
+/**
+ * Builds the API. clock.now() returns the current time in milliseconds since the epoch.
+ */
+export function createApp({ pool, config, logger, clock = Date }) {
+  const app = express();
+
+  app.set('trust proxy', config.trustedProxyCount);
+  app.use(createMiddleware({ config, logger }));
+
+  app.use(createForestRoutes({ pool, clock }));
+  app.use('/events', createEventRoutes({ pool, clock }));
+  app.use('/accommodation', createAccommodationRoutes({ pool }));
+  app.use('/places', createPlaceRoutes({ pool }));
+  app.use('/media', createMediaRoutes({ config }));
+  app.use('/health', createHealthRoutes({ pool }));
+
+  app.use(handleError);
+
+  return app;
+}

@@ -1,0 +1,114 @@
+import { EVENT_COLUMNS } from '../events/queries.js';
+
+// Each response comes from one statement, and therefore from one snapshot: an import shows whole or not at all.
+// In every fragment below, $1 is the current time and "forest" is the row of the outer query.
+
+const EVENT_WINDOW_DAYS = 60;
+
+function asJsonArray(subquery) {
+  return `array_to_json(ARRAY(SELECT item FROM (${subquery}) AS item))`;
+}
+
+const OPENING_RULES = `
+  SELECT day_of_week AS "dayOfWeek", opens, closes, valid_from AS "validFrom", valid_to AS "validTo",
+    repeats_yearly AS "repeatsYearly", closed
+  FROM opening_rules
+  WHERE forest_id = forest.id
+  ORDER BY valid_from NULLS FIRST, valid_to, repeats_yearly, day_of_week`;
+
+const CLOSURES = `
+  SELECT title, format_instant(starts_at) AS "startsAt", format_instant(ends_at) AS "endsAt"
+  FROM notices
+  WHERE forest_id = forest.id AND trail_id IS NULL AND severity = 'closed' AND (ends_at IS NULL OR ends_at > $1)
+  ORDER BY starts_at, id`;
+
+const NOTICES = `
+  SELECT id, forest_id AS "forestId", trail_id AS "trailId", severity, title, body,
+    format_instant(starts_at) AS "startsAt", format_instant(ends_at) AS "endsAt"
+  FROM notices
+  WHERE forest_id = forest.id AND (ends_at IS NULL OR ends_at > $1)
+  ORDER BY starts_at, id`;
+
+const EVENTS = `
+  SELECT ${EVENT_COLUMNS}
+  FROM events AS event
+  WHERE event.forest_id = forest.id
+    AND event.ends_at >= $1
+    AND event.starts_at < $1::timestamptz + interval '24 hours' * ${EVENT_WINDOW_DAYS}
+  ORDER BY event.starts_at, event.id`;
+
+const TRAILS = `
+  SELECT id, forest_id AS "forestId", name, grade, description, surface, route,
+    COALESCE(length_km, route_length_km) AS "lengthKm",
+    COALESCE(duration_min, estimated_duration_min) AS "durationMin",
+    step_free AS "stepFree",
+    climb_metres AS "climbMetres",
+    map.url AS "mapFileUrl",
+    map.width_px AS "mapWidthPx",
+    map.height_px AS "mapHeightPx",
+    map.size_bytes AS "fileSizeBytes",
+    CASE WHEN map_north IS NOT NULL
+      THEN json_build_object('n', map_north, 's', map_south, 'e', map_east, 'w', map_west)
+    END AS "mapBounds"
+  FROM trails
+  LEFT JOIN media_files AS map ON map.sha256 = map_sha256
+  WHERE forest_id = forest.id
+  ORDER BY "lengthKm", id`;
+
+const FILES = `
+  SELECT url, size_bytes AS "sizeBytes", sha256
+  FROM media_files
+  WHERE sha256 = ANY (
+    ARRAY[forest.hero_sha256, forest.thumbnail_sha256] || ARRAY(SELECT map_sha256 FROM trails WHERE forest_id = forest.id)
+  )
+  ORDER BY size_bytes, sha256`;
+
+const SUMMARY_COLUMNS = `
+  id, name, slug, lat, lng, car_park_lat AS "carParkLat", car_park_lng AS "carParkLng", region, address, facilities,
+  (SELECT url FROM media_files WHERE sha256 = forest.thumbnail_sha256) AS "thumbnailUrl",
+  (SELECT url FROM media_files WHERE sha256 = forest.hero_sha256) AS "heroImageUrl",
+  ${asJsonArray(OPENING_RULES)} AS "openingHours",
+  ${asJsonArray(CLOSURES)} AS closures,
+  (SELECT count(*)::integer FROM trails WHERE forest_id = forest.id) AS "trailCount",
+  (SELECT COALESCE(sum("sizeBytes"), 0)::integer FROM (${FILES}) AS file) AS "downloadSizeBytes"`;
+
+export const FOREST_LIST_QUERY = `SELECT ${SUMMARY_COLUMNS} FROM forests AS forest ORDER BY name, id`;
+
+export const FOREST_QUERY = `
+  SELECT ${SUMMARY_COLUMNS},
+    postcode, summary, opening_note AS "openingNote", parking_note AS "parkingNote", hashtag,
+    format_instant(updated_at) AS "updatedAt",
+    content_version AS "contentVersion",
+    ${asJsonArray(TRAILS)} AS trails,
+    ${asJsonArray(EVENTS)} AS events,
+    ${asJsonArray(NOTICES)} AS notices,
+    ${asJsonArray(FILES)} AS files
+  FROM forests AS forest
+  WHERE id = $2`;
+
+export async function selectForests(pool, now) {
+  const { rows } = await pool.query(FOREST_LIST_QUERY, [now]);
+
+  return rows;
+}
+
+export async function selectForest(pool, forestId, now) {
+  const { rows } = await pool.query({ name: 'selectForest', text: FOREST_QUERY, values: [now, forestId] });
+
+  return rows[0];
+}
+
+export async function selectContentVersion(pool, forestId) {
+  const { rows } = await pool.query('SELECT content_version FROM forests WHERE id = $1', [forestId]);
+
+  return rows[0]?.content_version;
+}
+
+/**
+ * Returns the counter that every import increments.
+ */
+export async function selectContentRevision(pool) {
+  const { rows } = await pool.query('SELECT revision FROM content_revision');
+
+  return rows[0].revision;
+}

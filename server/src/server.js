@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { pino } from 'pino';
+import { createApp } from './app.js';
+import { loadConfig } from './config.js';
+import { createPool } from './database/pool.js';
+import { drainServer } from './http/drainServer.js';
+
+// With the pool's connection timeout, this stays below the 10 s after which the app gives up.
+const STATEMENT_TIMEOUT_MS = 5000;
+
+// Longer than the usual 60 s of a load balancer, which otherwise reuses a connection that is being closed.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+async function runServer() {
+  const config = loadConfig();
+  const logger = pino();
+  const pool = createPool(config.databaseUrl, { statementTimeoutMs: STATEMENT_TIMEOUT_MS, logger });
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp({ pool, config, logger }));
+  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+
+  await once(server.listen(config.port), 'listening');
+  logger.info({ port: server.address().port }, 'Listening');
+
+  await stopSignal;
+  logger.info('Draining');
+
+  await drainServer(server);
+  await pool.end();
+}
+
+try {
+  await runServer();
+} catch (error) {
+  console.error(error.message);
+  process.exitCode = 1;
+}
