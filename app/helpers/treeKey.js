@@ -1,8 +1,5 @@
 export const MAX_RESULT_COUNT = 3;
 
-const LEAF_TYPE_TRAIT = 'leafType';
-const NO_LEAVES = 'none';
-
 /**
  * @typedef {{ trait: string, value: string | null }} Answer A null value means "Not sure".
  */
@@ -22,8 +19,12 @@ function getCandidates(trees, answers) {
     .sort((first, second) => countTypicalMatches(second, answers) - countTypicalMatches(first, answers));
 }
 
+function getAnswerValue(answers, trait) {
+  return answers.find(answer => answer.trait === trait)?.value;
+}
+
 function getLeafTypes(answers, candidates) {
-  const answeredLeafType = answers.find(answer => answer.trait === LEAF_TYPE_TRAIT)?.value;
+  const answeredLeafType = getAnswerValue(answers, 'leafType');
 
   return answeredLeafType ? [answeredLeafType] : candidates.map(tree => tree.leafType);
 }
@@ -32,7 +33,7 @@ function getLeafTypes(answers, candidates) {
  * Returns one question per trait, in asking order. While both broad and needle trees remain,
  * a question has the options of both, so that no tree lacks its true answer.
  */
-export function getQuestionsForLeafTypes(questions, leafTypes) {
+function getQuestionsForLeafTypes(questions, leafTypes) {
   const questionsByTrait = new Map();
 
   for (const question of questions) {
@@ -48,7 +49,7 @@ export function getQuestionsForLeafTypes(questions, leafTypes) {
   return [...questionsByTrait.values()];
 }
 
-export function findOption(question, value) {
+function findOption(question, value) {
   return question.options.find(option => option.value === value);
 }
 
@@ -93,6 +94,10 @@ function findSeparatingTrait(questions, candidates) {
   return separatingTrait;
 }
 
+function getChosenOptions(questions, answers) {
+  return questions.flatMap(question => findOption(question, getAnswerValue(answers, question.trait)) ?? []);
+}
+
 /**
  * Returns the state of the key after `answers`. `question` is null when the key has finished.
  *
@@ -100,15 +105,29 @@ function findSeparatingTrait(questions, candidates) {
  */
 export function getKeyState(trees, questions, answers) {
   const candidates = getCandidates(trees, answers);
-  const pathQuestions = getQuestionsForLeafTypes(questions, getLeafTypes(answers, candidates));
+  const leafTypes = getLeafTypes(answers, candidates.length > 0 ? candidates : trees);
+  const pathQuestions = getQuestionsForLeafTypes(questions, leafTypes);
   const question = findNextQuestion(pathQuestions, answers, candidates);
   const stepCount = pathQuestions.length;
 
   return {
     candidates,
     question,
+    chosenOptions: getChosenOptions(pathQuestions, answers),
     separatingTrait: findSeparatingTrait(pathQuestions, candidates),
     stepNumber: question ? pathQuestions.findIndex(({ trait }) => trait === question.trait) + 1 : stepCount,
     stepCount
   };
+}
+
+/** Returns `{ trait, option }` for each typical value of `tree`: those of the leaf key, then those that winter adds. */
+export function getTypicalOptions(tree, questions) {
+  const leafQuestions = getQuestionsForLeafTypes(questions, [tree.leafType]);
+  const winterQuestions = getQuestionsForLeafTypes(questions, ['none']).filter(({ trait }) =>
+    leafQuestions.every(question => question.trait !== trait)
+  );
+
+  return [...leafQuestions, ...winterQuestions]
+    .map(question => ({ trait: question.trait, option: findOption(question, tree.traits[question.trait]) }))
+    .filter(({ option }) => option);
 }

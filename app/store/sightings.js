@@ -48,9 +48,4 @@ export const selectSightings = createSelector([selectSightingsById], sightingsBy
   Object.values(sightingsById).sort(compareNewestFirst)
 );
 
-export const selectFoundTreeIds = createSelector(
-  [selectSightingsById],
-  sightingsById => new Set(Object.values(sightingsById).map(sighting => sighting.treeId))
-);
-
 export default sightingsSlice.reducer;

@@ -1,0 +1,31 @@
+import chunk from 'lodash/chunk';
+import range from 'lodash/range';
+import { Children } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useStyles } from 'hooks/useStyles';
+
+import createStyles from './styles';
+
+const LARGE_FONT_SCALE = 1.2;
+
+/** Lays `children` out in equal columns. Large text gets one column fewer, so that no word is split. */
+export default function CardGrid({ maxColumnCount, children }) {
+  const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
+  const columnCount = fontScale > LARGE_FONT_SCALE ? maxColumnCount - 1 : maxColumnCount;
+
+  return (
+    <View style={styles.grid}>
+      {chunk(Children.toArray(children), columnCount).map(cards => (
+        <View key={cards[0].key} style={styles.row}>
+          {range(columnCount).map(columnIndex => (
+            <View key={columnIndex} style={styles.cell}>
+              {cards[columnIndex]}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
