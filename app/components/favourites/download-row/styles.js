@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+
+export default theme =>
+  StyleSheet.create({
+    row: { alignItems: 'center', flexDirection: 'row' },
+    summary: { flex: 1, paddingRight: theme.spacing.sm },
+    buttons: { flexDirection: 'row' }
+  });

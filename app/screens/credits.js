@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import Screen from 'components/common/screen';
+import ScrollContent from 'components/common/scroll-content';
+import Section from 'components/common/section';
+import Text from 'components/common/text';
+import LinkRow from 'components/settings/link-row';
+import { CREDIT_GROUPS } from 'config/credits';
+import { useOpenUrl } from 'hooks/useOpenUrl';
+
+export default function CreditsScreen() {
+  const { t } = useTranslation();
+  const openUrl = useOpenUrl();
+
+  return (
+    <Screen>
+      <ScrollContent>
+        <Text color="textSecondary">{t('credits.introduction')}</Text>
+        {CREDIT_GROUPS.map(group => (
+          <Section key={group.id} title={t(`credits.groups.${group.id}`)}>
+            {group.sources.map(({ id, url }) => (
+              <LinkRow
+                key={id}
+                title={t(`credits.sources.${id}.name`)}
+                subtitle={t(`credits.sources.${id}.notice`)}
+                onPress={() => openUrl(url)}
+              >
+                <Text variant="label" color="primary">
+                  {t(`credits.sources.${id}.licence`)}
+                </Text>
+              </LinkRow>
+            ))}
+          </Section>
+        ))}
+      </ScrollContent>
+    </Screen>
+  );
+}
