@@ -4,7 +4,7 @@ import { createEventRoutes } from './events/routes.js';
 import { createForestRoutes } from './forests/routes.js';
 import { createHealthRoutes } from './health/routes.js';
 import { createMiddleware } from './http/middleware.js';
-import { handleError } from './http/problems.js';
+import { handleError, rejectUnknownRoute } from './http/problems.js';
 import { createMediaRoutes } from './media/routes.js';
 import { createPlaceRoutes } from './places/routes.js';
 
@@ -24,6 +24,7 @@ export function createApp({ pool, config, logger, clock = Date }) {
   app.use('/media', createMediaRoutes({ config }));
   app.use('/health', createHealthRoutes({ pool }));
 
+  app.use(rejectUnknownRoute);
   app.use(handleError);
 
   return app;

@@ -47,10 +47,14 @@ export function parseConfig(environment) {
 }
 
 /**
- * Returns the configuration from process.env and server/.env.
+ * Returns process.env after adding the variables of server/.env that it lacks.
  */
-export function loadConfig() {
+export function loadEnvironment() {
   dotenv.config({ path: path.join(SERVER_DIRECTORY, '.env'), quiet: true });
 
-  return parseConfig(process.env);
+  return process.env;
+}
+
+export function loadConfig() {
+  return parseConfig(loadEnvironment());
 }

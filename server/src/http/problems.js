@@ -1,9 +1,9 @@
 import { STATUS_CODES } from 'node:http';
 import OpenApiValidator from 'express-openapi-validator';
+import createHttpError from 'http-errors';
 import { isDatabaseUnavailableError } from '../database/errors.js';
 
-const { BadRequest, MethodNotAllowed, NotFound, UnsupportedMediaType } = OpenApiValidator.error;
-
+const VALIDATOR_ERROR_TYPES = Object.values(OpenApiValidator.error);
 const RETRY_AFTER_SECONDS = 5;
 
 function describeInvalidParameter(error, request) {
@@ -15,16 +15,12 @@ function describeInvalidParameter(error, request) {
 }
 
 function getProblem(error, request) {
-  if (error instanceof BadRequest) {
+  if (error instanceof OpenApiValidator.error.BadRequest) {
     return { status: 400, detail: describeInvalidParameter(error, request) };
   }
 
-  if (error instanceof NotFound || error instanceof MethodNotAllowed) {
-    return { status: error.status, detail: `No route matches ${request.method} ${request.path}.` };
-  }
-
   // http-errors sets expose on errors whose message is meant for the client.
-  if (error.expose || error instanceof UnsupportedMediaType) {
+  if (error.expose || VALIDATOR_ERROR_TYPES.some(errorType => error instanceof errorType)) {
     return { status: error.status, detail: error.message };
   }
 
@@ -33,6 +29,10 @@ function getProblem(error, request) {
   }
 
   return { status: 500, detail: 'The request failed unexpectedly.' };
+}
+
+export function rejectUnknownRoute() {
+  throw createHttpError(404);
 }
 
 /**

@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 import { load as parseYaml } from 'js-yaml';
+import supertest from 'supertest';
 import { CONTRACT_PATH } from '../../src/http/middleware.js';
 
 // The validator middleware sees only objects passed to response.json(), so this checks the bytes that were sent.
@@ -19,10 +20,7 @@ function findRoute(pathname) {
   return Object.keys(contract.paths).find(route => new RegExp(`^${route.replace(/{\w+}/, '[^/]+')}$`).test(pathname));
 }
 
-/**
- * Asserts that openapi.yaml describes a Supertest response's status, media type and JSON body.
- */
-export function assertMatchesContract(response) {
+function assertMatchesContract(response) {
   const route = findRoute(response.req.path.split('?')[0]);
   assert.ok(route, `openapi.yaml has no route for ${response.req.path}`);
 
@@ -39,4 +37,11 @@ export function assertMatchesContract(response) {
 
   assert.ok(validate, `openapi.yaml has no ${response.type} body for status ${response.status} of ${route}`);
   assert.ok(validate(response.body), ajv.errorsText(validate.errors, { dataVar: response.req.path }));
+}
+
+/**
+ * Returns a Supertest request that also asserts that openapi.yaml describes the response's status, type and body.
+ */
+export function sendValidatedGet(server, url) {
+  return supertest(server).get(url).expect(assertMatchesContract);
 }

@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import os from 'node:os';
+import { loadEnvironment } from '../../src/config.js';
 import { createPool } from '../../src/database/pool.js';
 import { createDatabaseIfAbsent, migrateDatabase, queryMaintenanceDatabase } from '../../src/database/setup.js';
 
 const SERVER_URL =
-  process.env.DATABASE_URL || `postgres://${encodeURIComponent(os.userInfo().username)}@localhost/postgres`;
+  loadEnvironment().DATABASE_URL || `postgres://${encodeURIComponent(os.userInfo().username)}@localhost/postgres`;
 
 /**
  * Creates and migrates a database with a random name on the server at DATABASE_URL. The database that DATABASE_URL
