@@ -1,0 +1,48 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { usePlatform } from 'hooks/usePlatform';
+import { matchPosition, selectIsWalking, selectLivePosition, selectShouldWarnOffRoute, stopWalk } from 'store/tracking';
+
+/**
+ * Follows the visitor along `route` and runs a walk's effects, also while another screen covers its own.
+ * It is a component that renders nothing, so that a fix does not re-render the screen.
+ */
+export default function WalkTracker({ route }) {
+  const { keepAwake, vibration } = usePlatform();
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const position = useSelector(selectLivePosition);
+  const isWalking = useSelector(selectIsWalking);
+  const shouldWarn = useSelector(selectShouldWarnOffRoute);
+
+  // Starting or stopping a walk clears the progress, so the last fix is matched again.
+  useEffect(() => {
+    if (position) {
+      dispatch(matchPosition(route, position));
+    }
+  }, [dispatch, route, position, isWalking]);
+
+  useEffect(() => {
+    if (shouldWarn) {
+      vibration.vibrate();
+      AccessibilityInfo.announceForAccessibility(t('trail.offRouteWarning'));
+    }
+  }, [shouldWarn, t, vibration]);
+
+  useEffect(() => {
+    if (!isWalking) {
+      return undefined;
+    }
+
+    keepAwake.activate();
+
+    return () => keepAwake.deactivate();
+  }, [isWalking, keepAwake]);
+
+  useEffect(() => () => dispatch(stopWalk()), [dispatch]);
+
+  return null;
+}

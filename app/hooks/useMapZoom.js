@@ -1,0 +1,39 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTransformationState } from 'react-native-zoom-toolkit';
+
+const RECENTRE_SCALE = 2.5;
+const SCALE_TOLERANCE = 0.05;
+
+/** Controls a ResumableZoom that rests at `initialScale`. Spread `zoomProps` on it. `scale` is a shared value. */
+export function useMapZoom(initialScale) {
+  const zoomRef = useRef(null);
+  const { onUpdate, state } = useTransformationState('common');
+  const [isZoomedIn, setIsZoomedIn] = useState(false);
+
+  useEffect(() => {
+    zoomRef.current.setTransformState({ scale: initialScale, translateX: 0, translateY: 0 }, false);
+  }, [initialScale]);
+
+  function onGestureEnd() {
+    // A fling can end after the screen has closed.
+    setIsZoomedIn(zoomRef.current?.getState().scale > initialScale + SCALE_TOLERANCE);
+  }
+
+  function centreOnPoint([x, y]) {
+    zoomRef.current.zoom(Math.max(zoomRef.current.getState().scale, RECENTRE_SCALE), { x, y });
+    setIsZoomedIn(true);
+  }
+
+  function zoomOut() {
+    zoomRef.current.setTransformState({ scale: initialScale, translateX: 0, translateY: 0 });
+    setIsZoomedIn(false);
+  }
+
+  return {
+    zoomProps: { ref: zoomRef, onUpdate, onGestureEnd },
+    scale: state.scale,
+    isZoomedIn,
+    centreOnPoint,
+    zoomOut
+  };
+}
