@@ -1,4 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -10,6 +11,7 @@ import { getPrimaryAction } from 'components/downloads/downloadActions';
 import { describeDownload } from 'helpers/downloadText';
 import { useNow } from 'hooks/useNow';
 import { useStyles } from 'hooks/useStyles';
+import { isAvailableOffline } from 'store/downloads';
 
 import createStyles from './styles';
 
@@ -29,6 +31,10 @@ export default function DownloadSheet({ download, isWithdrawn = false, extraOpti
       icon: primaryAction.icon,
       onPress: primaryAction.onPress
     });
+  }
+
+  if (download.status === 'failed' && isAvailableOffline(download)) {
+    options.push({ label: t('downloads.actions.cancelUpdate.label'), icon: X, onPress: download.cancelDownload });
   }
 
   if (REMOVABLE_STATUSES.includes(download.status)) {
