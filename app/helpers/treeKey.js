@@ -63,21 +63,20 @@ function addCandidateCounts(question, candidates) {
   return { ...question, options };
 }
 
-function findNextQuestion(questions, answers, candidates) {
+function findNextQuestion(unansweredQuestions, candidates) {
   if (candidates.length <= MAX_RESULT_COUNT) {
     return null;
   }
 
   const canNarrow = ({ candidateCount }) => candidateCount > 0 && candidateCount < candidates.length;
-  const nextQuestion = questions
-    .filter(question => answers.every(answer => answer.trait !== question.trait))
+  const nextQuestion = unansweredQuestions
     .map(question => addCandidateCounts(question, candidates))
     .find(question => question.options.some(canNarrow));
 
   return nextQuestion ?? null;
 }
 
-/** Returns the earliest trait with the most distinct typical values, or null when the candidates share all. */
+/** Returns the first trait with the most distinct typical values, or null when the candidates share all. */
 function findSeparatingTrait(questions, candidates) {
   let separatingTrait = null;
   let highestValueCount = 1;
@@ -107,14 +106,16 @@ export function getKeyState(trees, questions, answers) {
   const candidates = getCandidates(trees, answers);
   const leafTypes = getLeafTypes(answers, candidates.length > 0 ? candidates : trees);
   const pathQuestions = getQuestionsForLeafTypes(questions, leafTypes);
-  const question = findNextQuestion(pathQuestions, answers, candidates);
+  const unansweredQuestions = pathQuestions.filter(({ trait }) => getAnswerValue(answers, trait) === undefined);
+  const question = findNextQuestion(unansweredQuestions, candidates);
   const stepCount = pathQuestions.length;
 
   return {
     candidates,
     question,
     chosenOptions: getChosenOptions(pathQuestions, answers),
-    separatingTrait: findSeparatingTrait(pathQuestions, candidates),
+    separatingTrait:
+      findSeparatingTrait(unansweredQuestions, candidates) ?? findSeparatingTrait(pathQuestions, candidates),
     stepNumber: question ? pathQuestions.findIndex(({ trait }) => trait === question.trait) + 1 : stepCount,
     stepCount
   };

@@ -42,7 +42,7 @@ export default function AchievementList({ sightings }) {
 
   return (
     <Section title={t('achievements.title')}>
-      <HorizontalList tabIndex={0}>
+      <HorizontalList>
         {achievements.map(achievement => (
           <AchievementCard key={achievement.id} achievement={achievement} />
         ))}

@@ -14,7 +14,7 @@ export default function KeyNoMatch({ chosenOptions }) {
   const { t } = useTranslation();
 
   return (
-    <ScrollContent tabIndex={0}>
+    <ScrollContent>
       <EmptyState icon={SearchX} title={t('treeKey.noMatchTitle')} message={t('treeKey.noMatchMessage')}>
         <View style={styles.answers}>
           {chosenOptions.map((option, index) => (
