@@ -97,7 +97,7 @@ export default [
     }
   },
   {
-    files: ['dev/**/*.js', 'dev/screenshots/**/*.mjs', 'test/browser/**/*.mjs'],
+    files: ['dev/**/*.js', 'dev/{browser,screenshots}/**/*.mjs', 'test/browser/**/*.mjs'],
     languageOptions: { globals: globals.browser }
   },
   {

@@ -1,3 +1,6 @@
+// A time zone other than the UK's exposes code that uses the device's local time.
+process.env.TZ = 'America/New_York';
+
 const ES_MODULE_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
@@ -11,6 +14,8 @@ const ES_MODULE_PACKAGES = [
   'immer',
   'kdbush',
   'lucide-react-native',
+  'memoize-one',
+  'react-error-boundary',
   'react-redux',
   'suncalc',
   'supercluster',
