@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+export default theme =>
+  StyleSheet.create({
+    group: { gap: theme.spacing.md }
+  });

@@ -1,0 +1,5 @@
+import { useServices } from 'hooks/useServices';
+
+export function usePlatform() {
+  return useServices().platform;
+}

@@ -1,0 +1,20 @@
+export const SCREENS = {
+  accommodation: 'Spinney.Accommodation',
+  credits: 'Spinney.Credits',
+  currentLocation: 'Spinney.CurrentLocation',
+  eventDetail: 'Spinney.EventDetail',
+  events: 'Spinney.Events',
+  favourites: 'Spinney.Favourites',
+  forestDetail: 'Spinney.ForestDetail',
+  gallery: 'Spinney.Gallery',
+  map: 'Spinney.Map',
+  nearby: 'Spinney.Nearby',
+  news: 'Spinney.News',
+  settings: 'Spinney.Settings',
+  sightingForm: 'Spinney.SightingForm',
+  trailDetail: 'Spinney.TrailDetail',
+  trailMap: 'Spinney.TrailMap',
+  treeDetail: 'Spinney.TreeDetail',
+  treeImage: 'Spinney.TreeImage',
+  trees: 'Spinney.Trees'
+};
