@@ -1,4 +1,5 @@
 import CalendarEvents from 'react-native-calendar-events';
+
 import { describeOn, describeOnBoth } from '../../test/native/operatingSystems';
 import { calendar } from './calendar';
 

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import Config from 'react-native-config';
+
 import appManifest from '../../app.json';
 
 export function readConfig() {

@@ -1,4 +1,5 @@
 import Config from 'react-native-config';
+
 import { describeOn, describeOnBoth } from '../../test/native/operatingSystems';
 import { readConfig } from './config';
 

@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+
 import { describeOn } from '../../test/native/operatingSystems';
 import { DatePicker } from './datePicker';
 

@@ -1,4 +1,5 @@
 import * as fs from '@dr.pogodin/react-native-fs';
+
 import { describeOnBoth } from '../../test/native/operatingSystems';
 import { fileSystem } from './fileSystem';
 

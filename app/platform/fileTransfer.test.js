@@ -1,4 +1,5 @@
 import BlobUtil from 'react-native-blob-util';
+
 import { describeOn, describeOnBoth } from '../../test/native/operatingSystems';
 import { fileTransfer } from './fileTransfer';
 

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+
 import { describeOn, describeOnBoth } from '../../test/native/operatingSystems';
 import { Image } from './image';
 

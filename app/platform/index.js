@@ -1,5 +1,6 @@
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { Navigation } from 'react-native-navigation';
+
 import { calendar } from './calendar';
 import { readConfig } from './config';
 import { DatePicker } from './datePicker';

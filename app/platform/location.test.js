@@ -1,5 +1,6 @@
 import { PermissionsAndroid } from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
+
 import { describeOn, describeOnBoth } from '../../test/native/operatingSystems';
 import { location } from './location';
 

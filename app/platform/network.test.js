@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+
 import { describeOnBoth } from '../../test/native/operatingSystems';
 import { createNetwork } from './network';
 

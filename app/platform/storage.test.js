@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { describeOnBoth } from '../../test/native/operatingSystems';
 import { cacheStorage, userStorage } from './storage';
 

@@ -1,4 +1,5 @@
 import { Alert, Linking, Share } from 'react-native';
+
 import { describeOnBoth } from '../../test/native/operatingSystems';
 import { dialogs, links, sharing } from './system';
 

@@ -1,7 +1,9 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { XMLParser } from 'fast-xml-parser';
+
 import { darkTheme, lightTheme } from 'config/theme';
+
 import packageManifest from '../../package.json';
 
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+
 import { createLogoSvg, ICON_BACKGROUND_COLOR, PALETTES } from './logo.mjs';
 import { writeProjectFile } from './output.mjs';
 

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
+
 import { writeProjectFile } from './output.mjs';
 
 const LUCIDE_NAME_BY_TAB = {

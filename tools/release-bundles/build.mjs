@@ -2,6 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
+
 import { findViolations, formatMegabytes } from './checks.mjs';
 
 const PLATFORMS = ['ios', 'android'];

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+
 import { findViolations } from './checks.mjs';
 
 const BUNDLE = { modulePaths: ['index.js', 'app/main.js'], bytecodeBytes: 6_000_000, assetBytes: 28_000_000 };
