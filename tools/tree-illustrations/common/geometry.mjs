@@ -44,3 +44,15 @@ export function movePoint(point, heading, distance) {
 
   return { x: point.x + Math.sin(radians) * distance, y: point.y - Math.cos(radians) * distance };
 }
+
+export function getBounds(points) {
+  const xValues = points.map(point => point.x);
+  const yValues = points.map(point => point.y);
+
+  return {
+    left: Math.min(...xValues),
+    top: Math.min(...yValues),
+    right: Math.max(...xValues),
+    bottom: Math.max(...yValues)
+  };
+}
