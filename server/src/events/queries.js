@@ -22,8 +22,8 @@ export async function selectEvents(pool, { now, from, to, forestId, category, ar
        AND ($3::timestamptz IS NULL OR event.starts_at < $3)
        AND ($4::text IS NULL OR event.forest_id = $4)
        AND ($5::text IS NULL OR event.category = $5)
-       AND ($6::float8 IS NULL OR (
-         forest.lat BETWEEN $6 AND $7 AND get_distance_km(forest.lat, forest.lng, $8, $9) <= $10
+       AND ($6::float8 IS NULL OR event.forest_id IN (
+         SELECT id FROM forests WHERE lat BETWEEN $6 AND $7 AND get_distance_km(lat, lng, $8, $9) <= $10
        ))
      ORDER BY event.starts_at, event.id
      LIMIT $11 OFFSET $12`,

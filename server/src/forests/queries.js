@@ -5,7 +5,7 @@ import { EVENT_COLUMNS } from '../events/queries.js';
 
 const EVENT_WINDOW_DAYS = 60;
 
-function asJsonArray(subquery) {
+function buildJsonArray(subquery) {
   return `array_to_json(ARRAY(SELECT item FROM (${subquery}) AS item))`;
 }
 
@@ -55,36 +55,54 @@ const TRAILS = `
   WHERE forest_id = forest.id
   ORDER BY "lengthKm", id`;
 
+const FILES_BY_FOREST = `
+  (
+    SELECT id AS forest_id, hero_sha256 AS sha256 FROM forests
+    UNION SELECT id, thumbnail_sha256 FROM forests
+    UNION SELECT forest_id, map_sha256 FROM trails
+  ) AS forest_files
+  JOIN media_files USING (sha256)`;
+
 const FILES = `
   SELECT url, size_bytes AS "sizeBytes", sha256
-  FROM media_files
-  WHERE sha256 = ANY (
-    ARRAY[forest.hero_sha256, forest.thumbnail_sha256] || ARRAY(SELECT map_sha256 FROM trails WHERE forest_id = forest.id)
-  )
+  FROM ${FILES_BY_FOREST}
+  WHERE forest_id = forest.id
   ORDER BY size_bytes, sha256`;
 
 const SUMMARY_COLUMNS = `
-  id, name, slug, lat, lng, car_park_lat AS "carParkLat", car_park_lng AS "carParkLng", region, address, facilities,
-  (SELECT url FROM media_files WHERE sha256 = forest.thumbnail_sha256) AS "thumbnailUrl",
-  (SELECT url FROM media_files WHERE sha256 = forest.hero_sha256) AS "heroImageUrl",
-  ${asJsonArray(OPENING_RULES)} AS "openingHours",
-  ${asJsonArray(CLOSURES)} AS closures,
-  (SELECT count(*)::integer FROM trails WHERE forest_id = forest.id) AS "trailCount",
-  (SELECT COALESCE(sum("sizeBytes"), 0)::integer FROM (${FILES}) AS file) AS "downloadSizeBytes"`;
+  forest.id, name, slug, lat, lng, car_park_lat AS "carParkLat", car_park_lng AS "carParkLng", region, address,
+  thumbnail.url AS "thumbnailUrl",
+  hero.url AS "heroImageUrl",
+  COALESCE(trail_counts.trail_count, 0)::integer AS "trailCount",
+  COALESCE(download_sizes.size_bytes, 0)::integer AS "downloadSizeBytes",
+  facilities,
+  ${buildJsonArray(OPENING_RULES)} AS "openingHours",
+  ${buildJsonArray(CLOSURES)} AS closures`;
 
-export const FOREST_LIST_QUERY = `SELECT ${SUMMARY_COLUMNS} FROM forests AS forest ORDER BY name, id`;
+const SUMMARY_TABLES = `
+  forests AS forest
+  LEFT JOIN media_files AS thumbnail ON thumbnail.sha256 = thumbnail_sha256
+  LEFT JOIN media_files AS hero ON hero.sha256 = hero_sha256
+  LEFT JOIN (
+    SELECT forest_id, count(*) AS trail_count FROM trails GROUP BY forest_id
+  ) AS trail_counts ON trail_counts.forest_id = forest.id
+  LEFT JOIN (
+    SELECT forest_id, sum(size_bytes) AS size_bytes FROM ${FILES_BY_FOREST} GROUP BY forest_id
+  ) AS download_sizes ON download_sizes.forest_id = forest.id`;
+
+export const FOREST_LIST_QUERY = `SELECT ${SUMMARY_COLUMNS} FROM ${SUMMARY_TABLES} ORDER BY name, forest.id`;
 
 export const FOREST_QUERY = `
   SELECT ${SUMMARY_COLUMNS},
     postcode, summary, opening_note AS "openingNote", parking_note AS "parkingNote", hashtag,
     format_instant(updated_at) AS "updatedAt",
     content_version AS "contentVersion",
-    ${asJsonArray(TRAILS)} AS trails,
-    ${asJsonArray(EVENTS)} AS events,
-    ${asJsonArray(NOTICES)} AS notices,
-    ${asJsonArray(FILES)} AS files
-  FROM forests AS forest
-  WHERE id = $2`;
+    ${buildJsonArray(TRAILS)} AS trails,
+    ${buildJsonArray(EVENTS)} AS events,
+    ${buildJsonArray(NOTICES)} AS notices,
+    ${buildJsonArray(FILES)} AS files
+  FROM ${SUMMARY_TABLES}
+  WHERE forest.id = $2`;
 
 export async function selectForests(pool, now) {
   const { rows } = await pool.query(FOREST_LIST_QUERY, [now]);

@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { selectContentRevision } from './queries.js';
 
 // Bounds the delay before an import, or the loss of the database, becomes visible.
-const REVISION_TTL_MS = 1000;
+const REVISION_TTL_MS = 500;
 
 // A body also changes with no import: events and notices end, and the 60-day event window moves.
 const BODY_TTL_MS = 60_000;

@@ -24,10 +24,10 @@ export async function selectSettlements(pool, searchKey, textQuery) {
 export async function selectSimilarSettlements(pool, searchKey) {
   const { rows } = await pool.query(
     `SELECT name, county, lat, lng, 'settlement' AS kind, true AS "isFuzzyMatch"
-     FROM settlements,
+     FROM find_similar_settlements($1),
        array_to_string((string_to_array(name_key, ' '))[1:$2], ' ') AS leading_words,
        LEAST(levenshtein(name_key, $1), levenshtein(leading_words, $1)) AS edit_distance
-     WHERE (name_key % $1 OR name_key %> $1) AND edit_distance <= ${MAX_EDIT_DISTANCE}
+     WHERE edit_distance <= ${MAX_EDIT_DISTANCE}
      ORDER BY edit_distance, population DESC, name, id
      LIMIT ${MAX_RESULT_COUNT}`,
     [searchKey, searchKey.split(' ').length]
