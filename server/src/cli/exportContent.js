@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+
 import { exportContent } from '../content/exportContent.js';
 import { resolveArgumentPath, runCommand } from './runCommand.js';
 

@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
+
 import { exportTrees } from '../content/exportTrees.js';
 import { resolveArgumentPath, runCommand } from './runCommand.js';
 

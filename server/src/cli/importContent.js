@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+
 import { importContent } from '../content/importContent.js';
 import { ContentError } from '../content/problems.js';
 import { resolveArgumentPath, runCommand } from './runCommand.js';

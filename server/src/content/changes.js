@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+
 import { groupBy } from './collections.js';
 import { hashBytes } from './mediaStore.js';
 import { getForestId, listRecords } from './records.js';

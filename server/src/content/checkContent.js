@@ -1,4 +1,5 @@
 import { distance } from '@turf/distance';
+
 import { groupBy } from './collections.js';
 import { formatMegabytes, MAX_FOREST_DOWNLOAD_BYTES } from './limits.js';
 import { describeCell, quoteText } from './problems.js';

@@ -1,6 +1,7 @@
 import { copyFile, mkdir, readdir, writeFile } from 'node:fs/promises';
 import { extname, join } from 'node:path';
 import { stringify } from 'csv-stringify/sync';
+
 import { formatCell } from './cells/cell.js';
 import { groupBy } from './collections.js';
 import { getOriginalsDirectory } from './mediaStore.js';

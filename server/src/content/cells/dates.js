@@ -1,5 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { parse } from 'date-fns/parse';
+
 import { InputError } from '../problems.js';
 
 const MIN_YEAR = 2000;

@@ -1,4 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
+
 import { InputError } from '../problems.js';
 import { parseDate } from './dates.js';
 import { parseTimeSeconds, SECONDS_PER_DAY } from './times.js';

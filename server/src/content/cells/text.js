@@ -1,4 +1,5 @@
 import { toNormalised } from 'postcode';
+
 import { MAX_LINE_LENGTH, MAX_PARAGRAPHS_LENGTH, MAX_URL_LENGTH } from '../limits.js';
 import { InputError } from '../problems.js';
 

@@ -1,5 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
+
 import { normaliseKeyword } from '../cells/keywords.js';
 import { ContentError } from '../problems.js';
 import { TABLES } from '../tables/index.js';

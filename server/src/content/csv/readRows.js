@@ -1,4 +1,5 @@
 import { basename } from 'node:path';
+
 import { parseCell } from '../cells/cell.js';
 import { normaliseKeyword } from '../cells/keywords.js';
 import { describeCell, getInputErrorMessage, InputError, quoteText } from '../problems.js';

@@ -1,5 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { CsvError, parse } from 'csv-parse/sync';
+
 import { normaliseKeyword } from '../cells/keywords.js';
 import { formatMegabytes, MAX_CSV_BYTES, MAX_CSV_ROW_COUNT } from '../limits.js';
 import { InputError } from '../problems.js';

@@ -1,4 +1,5 @@
 import { parse } from 'node:path';
+
 import { forEachConcurrently, groupBy, pickProperties } from '../collections.js';
 import { hashBytes } from '../mediaStore.js';
 import { describeCell, getInputErrorMessage } from '../problems.js';

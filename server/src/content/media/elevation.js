@@ -3,16 +3,24 @@ const SMOOTHING_RADIUS_METRES = 25;
 // A reversal smaller than this is measurement noise.
 const CLIMB_THRESHOLD_METRES = 3;
 
+// Devices write values such as -32768 or 9999 when they have no reading.
+const MIN_ELEVATION_METRES = -500;
+const MAX_ELEVATION_METRES = 9000;
+
+function isElevation(value) {
+  return value >= MIN_ELEVATION_METRES && value <= MAX_ELEVATION_METRES;
+}
+
 /** Returns each point's elevation, or null when most points lack one or a planner wrote 0 for all of them. */
 export function getElevations(points) {
-  const knownElevations = points.map(point => point[2]).filter(Number.isFinite);
+  const knownElevations = points.map(point => point[2]).filter(isElevation);
   if (knownElevations.length <= points.length / 2 || knownElevations.every(elevation => elevation === 0)) {
     return null;
   }
 
   const elevations = [];
   for (const [, , elevation] of points) {
-    elevations.push(Number.isFinite(elevation) ? elevation : (elevations.at(-1) ?? knownElevations[0]));
+    elevations.push(isElevation(elevation) ? elevation : (elevations.at(-1) ?? knownElevations[0]));
   }
 
   return elevations;

@@ -1,5 +1,6 @@
 import { gpx } from '@tmcw/togeojson';
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
+
 import { MAX_GPX_POINT_COUNT } from '../limits.js';
 import { InputError, quoteText } from '../problems.js';
 

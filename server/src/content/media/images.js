@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+
 import { MAX_IMAGE_MEGAPIXELS } from '../limits.js';
 import { InputError } from '../problems.js';
 

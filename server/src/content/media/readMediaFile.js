@@ -1,5 +1,6 @@
 import { readFile, realpath, stat } from 'node:fs/promises';
 import { isAbsolute, relative, resolve, sep, win32 } from 'node:path';
+
 import { formatMegabytes } from '../limits.js';
 import { InputError } from '../problems.js';
 

@@ -2,6 +2,7 @@ import { distance } from '@turf/distance';
 import { degreesToRadians, earthRadius, lineString, multiLineString, round } from '@turf/helpers';
 import { length } from '@turf/length';
 import { simplify } from '@turf/simplify';
+
 import { MAX_TRAIL_LENGTH_KM, MIN_TRAIL_LENGTH_KM } from '../limits.js';
 import { InputError } from '../problems.js';
 import { getClimbMetres, getElevations, smoothElevations } from './elevation.js';
@@ -10,6 +11,9 @@ const SIMPLIFY_TOLERANCE_METRES = 1.5;
 const COORDINATE_DECIMALS = 6;
 const ELEVATION_DECIMALS = 1;
 const LENGTH_DECIMALS = 3;
+
+// Douglas-Peucker is recursive, and quadratic on a zigzag. Batches bound its stack depth and its time.
+const SIMPLIFY_BATCH_SIZE = 1000;
 
 function getCumulativeDistancesMetres(points) {
   const distancesMetres = [0];
@@ -31,10 +35,16 @@ function projectToMetres(points) {
 
 // Turf carries a third coordinate through unchanged, which identifies the points that it keeps.
 function findSignificantIndexes(planarPoints) {
-  const line = lineString(planarPoints.map(([x, y], index) => [x, y, index]));
-  const { geometry } = simplify(line, { tolerance: SIMPLIFY_TOLERANCE_METRES, highQuality: true, mutate: true });
+  const indexedPoints = planarPoints.map(([x, y], index) => [x, y, index]);
+  const indexes = [];
 
-  return geometry.coordinates.map(([, , index]) => index);
+  for (let startIndex = 0; startIndex < indexedPoints.length - 1; startIndex += SIMPLIFY_BATCH_SIZE) {
+    const line = lineString(indexedPoints.slice(startIndex, startIndex + SIMPLIFY_BATCH_SIZE + 1));
+    const { geometry } = simplify(line, { tolerance: SIMPLIFY_TOLERANCE_METRES, highQuality: true, mutate: true });
+    indexes.push(...geometry.coordinates.map(([, , index]) => index));
+  }
+
+  return indexes;
 }
 
 // The elevation profile is simplified as well as the plan, or a hill on a straight path would disappear.

@@ -11,7 +11,8 @@ import { getBlankValue } from '../cells/cell.js';
  * @property {Record<string, object>} [mediaColumns] The media type of each column that names a file.
  * @property {string[]} [derivedColumns] The database columns that `toRecords` adds.
  * @property {string[]} [recordColumns] All the database columns that an import writes.
- * @property {(values: object) => object[]} [toRecords] Converts one row's values to database records.
+ * @property {(values: object) => object[]} [toRecords] Converts one row's values to database records. It is also
+ *   called for invalid rows, where a value may be undefined.
  * @property {(records: object[]) => object[]} [toRowValues] Converts one key's records back to rows' values.
  * @property {(row: object, errors: object) => void} checkRow Applies the rules between a row's cells.
  * @property {(rows: object[], errors: object) => void} [checkRows] Applies the rules between a file's rows.

@@ -8,7 +8,7 @@ import { checkAllOrNone, checkPosition } from './rowChecks.js';
 const FACILITIES = ['parking', 'toilets', 'cafe', 'play_area', 'cycle_hire', 'dog_friendly', 'accessible_paths'];
 const CAR_PARK_COLUMNS = ['car_park_lat', 'car_park_lng'];
 
-function createSlug({ id, name }) {
+function createSlug({ id, name = '' }) {
   const words = normaliseKeyword(name)
     .replace(/['’]/g, '')
     .match(/[a-z0-9]+/g);

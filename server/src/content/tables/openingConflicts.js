@@ -15,7 +15,19 @@ export function addYears(date, yearCount) {
 }
 
 function getRangeLengthMs(rule) {
-  return rule.valid_from && rule.valid_to ? Date.parse(rule.valid_to) - Date.parse(rule.valid_from) : Infinity;
+  return Date.parse(rule.valid_to ?? LATEST_DATE) - Date.parse(rule.valid_from ?? EARLIEST_DATE);
+}
+
+function isHalfOpen(rule) {
+  return Boolean(rule.valid_from) !== Boolean(rule.valid_to);
+}
+
+// Of "until June" and "from May", neither is the shorter.
+function haveEqualLength(first, second) {
+  const areOpposite =
+    isHalfOpen(first) && isHalfOpen(second) && Boolean(first.valid_from) !== Boolean(second.valid_from);
+
+  return areOpposite || getRangeLengthMs(first) === getRangeLengthMs(second);
 }
 
 function overlapsRange(rule, fromDate, toDate) {
@@ -26,7 +38,7 @@ function overlapsRange(rule, fromDate, toDate) {
 }
 
 function haveCommonDate(first, second) {
-  if (!first.repeats_yearly && !second.repeats_yearly) {
+  if (!first.repeats_yearly) {
     return overlapsRange(first, second.valid_from, second.valid_to);
   }
 
@@ -38,18 +50,19 @@ function haveCommonDate(first, second) {
   );
 }
 
-// The app applies the matching rule with the shortest date range, so only ranges of equal length can tie.
+// The app applies the matching rule with the shortest date range, then a one-off rule before a yearly one.
 function areConflicting(first, second) {
   return (
     (first.opens !== second.opens || first.closes !== second.closes) &&
     first.days.some(day => second.days.includes(day)) &&
-    getRangeLengthMs(first) === getRangeLengthMs(second) &&
+    first.repeats_yearly === second.repeats_yearly &&
+    haveEqualLength(first, second) &&
     haveCommonDate(first, second)
   );
 }
 
 function isComparable({ values }) {
-  const isUnboundedYearly = values.repeats_yearly && getRangeLengthMs(values) === Infinity;
+  const isUnboundedYearly = values.repeats_yearly && !(values.valid_from && values.valid_to);
 
   return !Object.values(values).includes(undefined) && !isUnboundedYearly;
 }

@@ -1,7 +1,6 @@
 import { booleanCell, createChoiceCell } from '../cells/keywords.js';
-import { createQuantityCell, latitudeCell, longitudeCell } from '../cells/numbers.js';
+import { durationMinCell, latitudeCell, lengthKmCell, longitudeCell } from '../cells/numbers.js';
 import { idCell, lineCell, paragraphsCell, pathCell } from '../cells/text.js';
-import { MAX_TRAIL_DURATION_MIN, MAX_TRAIL_LENGTH_KM, MIN_TRAIL_LENGTH_KM } from '../limits.js';
 import { gpxMedia, mapImageMedia } from '../media/mediaTypes.js';
 import { describeCell } from '../problems.js';
 import { defineTable } from './defineTable.js';
@@ -51,8 +50,8 @@ export const trailsTable = defineTable({
     forest_id: idCell,
     name: lineCell,
     grade: createChoiceCell(['easy', 'moderate', 'strenuous']),
-    length_km: createQuantityCell({ min: MIN_TRAIL_LENGTH_KM, max: MAX_TRAIL_LENGTH_KM, unit: 'kilometres' }),
-    duration_min: createQuantityCell({ min: 1, max: MAX_TRAIL_DURATION_MIN, unit: 'minutes', isInteger: true }),
+    length_km: lengthKmCell,
+    duration_min: durationMinCell,
     description: paragraphsCell,
     surface: lineCell,
     step_free: booleanCell,
