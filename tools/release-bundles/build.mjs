@@ -14,6 +14,8 @@ const TILE_DIRECTORY = 'app/assets/tiles';
 
 const HERMESC_DIRECTORY_BY_HOST = { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' };
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY_BY_HOST[process.platform]}/hermesc`;
+// Both native projects write a source map, which moves the debug information out of the bytecode.
+const HERMESC_OPTIONS = ['-O', '-w', '-emit-binary', '-output-source-map'];
 
 function getDirectoryBytes(directory) {
   return readdirSync(directory, { recursive: true })
@@ -45,7 +47,7 @@ function buildBundle(platform) {
 
   mkdirSync(assetDirectory, { recursive: true });
   execFileSync(process.execPath, ['node_modules/react-native/cli.js', 'bundle', ...bundleOptions]);
-  execFileSync(HERMESC_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  execFileSync(HERMESC_PATH, [...HERMESC_OPTIONS, '-out', bytecodePath, bundlePath]);
 
   return {
     modulePaths: readModulePaths(sourceMapPath),
