@@ -25,8 +25,16 @@ const { values: options } = parseArgs({
   }
 });
 
-for (const kind of options.kind.split(',')) {
-  const illustrations = selectIllustrations(kind, options.id.split(','));
+const selections = options.kind
+  .split(',')
+  .map(kind => ({ kind, illustrations: selectIllustrations(kind, options.id.split(',')) }))
+  .filter(({ illustrations }) => illustrations.length > 0);
+
+if (selections.length === 0) {
+  throw new Error(`--id "${options.id}" matches no imageUrl of --kind "${options.kind}"`);
+}
+
+for (const { kind, illustrations } of selections) {
   let totalBytes = 0;
 
   for (const illustration of illustrations) {

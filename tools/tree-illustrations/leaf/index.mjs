@@ -17,7 +17,10 @@ import { CORD_SHOOTS, FLAT_SPRAYS } from './species/scales.mjs';
 import singleNeedles from './species/singleNeedles.mjs';
 import sprigs from './species/sprigs.mjs';
 
-export default [
+// Needles have so much edge that transparency is a large share of each file.
+const CONIFER_ENCODING = { quality: 68, alphaQuality: 20 };
+
+const BROADLEAVES = [
   ...listSpeciesIllustrations(
     'leaf',
     { ...lobed, ...palmate, ...rounded, ...oval, ...narrow, ...evergreen },
@@ -25,10 +28,14 @@ export default [
   ),
   ...listSpeciesIllustrations('leaf', sprigs, drawSprig),
   ...listSpeciesIllustrations('leaf', PINNATE_LEAVES, drawPinnateLeaf),
-  ...listSpeciesIllustrations('leaf', PALMATE_LEAVES, drawPalmateLeaf),
+  ...listSpeciesIllustrations('leaf', PALMATE_LEAVES, drawPalmateLeaf)
+];
+
+const CONIFERS = [
   ...listSpeciesIllustrations('leaf', PINES, drawShootWithLoosePair),
   ...listSpeciesIllustrations('leaf', { ...LARCHES, ...singleNeedles }, drawShootWithLens),
   ...listSpeciesIllustrations('leaf', FLAT_SPRAYS, drawScaleSpray),
-  ...listSpeciesIllustrations('leaf', CORD_SHOOTS, drawNeedleShoot),
-  ...keyOptions
-];
+  ...listSpeciesIllustrations('leaf', CORD_SHOOTS, drawNeedleShoot)
+].map(illustration => ({ ...illustration, ...CONIFER_ENCODING }));
+
+export default [...BROADLEAVES, ...CONIFERS, ...keyOptions];

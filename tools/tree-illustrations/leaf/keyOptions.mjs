@@ -7,6 +7,8 @@ import { drawSprig } from './broadleaf/sprig.mjs';
 import { drawNeedle } from './conifer/needle.mjs';
 import { drawNeedleShoot } from './conifer/needleShoot.mjs';
 import evergreen from './species/evergreen.mjs';
+import narrow from './species/narrow.mjs';
+import rounded from './species/rounded.mjs';
 
 const PLAIN_LEAF = {
   margin: '0,0 10,3 23,14 32,32 33,50 28,68 17,85 6,96 0,102',
@@ -20,6 +22,11 @@ const EDGES = {
   'edge-toothed': { ...PLAIN_LEAF, teeth: { shape: 'saw', spacing: 8, depth: 4.8, startsAt: 0.04 } },
   'edge-wavy': { ...PLAIN_LEAF, teeth: { shape: 'wave', spacing: 17, depth: 3.4, startsAt: 0.04 } },
   'edge-spiky': { ...evergreen.holly, face: PLAIN_LEAF.face }
+};
+
+const SHAPES = {
+  'shape-heart': { ...rounded['small-leaved-lime'], face: PLAIN_LEAF.face, underside: null },
+  'shape-long': { ...narrow['crack-willow'], face: PLAIN_LEAF.face, underside: null }
 };
 
 const TWIG = { color: '#96683E', width: 40 };
@@ -111,7 +118,7 @@ function drawEnlargedNeedles(context, needle) {
 }
 
 export default [
-  ...listKeyIllustrations(EDGES, drawSimpleLeaf),
+  ...listKeyIllustrations({ ...EDGES, ...SHAPES }, drawSimpleLeaf),
   ...listKeyIllustrations(LEAF_ARRANGEMENTS, drawSprig),
   ...listKeyIllustrations(NEEDLE_ARRANGEMENTS, drawNeedleShoot),
   ...listKeyIllustrations(NEEDLE_TIPS, drawEnlargedNeedles)

@@ -7,11 +7,11 @@ const DEFAULT_FOLIAGE = {
   scatter: 15,
   heading: 90,
   headingDeviation: 45,
+  accentProbability: 0.16,
   accentDrop: 0
 };
 
 // An accent is a bunch of blossom or fruit in foliage.accentColor. accentDrop stretches it into a hanging chain.
-const ACCENT_PROBABILITY = 0.16;
 const DOTS_PER_ACCENT = 6;
 const ACCENT_DOT_SIZE = 8;
 
@@ -50,7 +50,7 @@ function buildLeaf({ points, tip }, foliage, random) {
 export function buildTwigFoliage(twig, speciesFoliage, random) {
   const foliage = { ...DEFAULT_FOLIAGE, ...speciesFoliage };
   const leaves = Array.from({ length: foliage.density }, () => buildLeaf(twig, foliage, random));
-  const hasAccent = foliage.accentColor && random.chance(ACCENT_PROBABILITY);
+  const hasAccent = foliage.accentColor && random.chance(foliage.accentProbability);
 
   return hasAccent ? [...leaves, ...buildAccent(twig, foliage, random)] : leaves;
 }

@@ -43,7 +43,7 @@ export function drawStalkedLeaf(context, leaf, placement, random) {
   drawStem(context, points, { color, endColor: veinColor, startWidth: width * scale, endWidth: MIDRIB_WIDTH * scale });
 
   if (glandColor) {
-    drawGlands(context, points, { color: glandColor, radius: scale * 1.8 });
+    drawGlands(context, points, { color: glandColor, radius: scale * 1.25 });
   }
 }
 

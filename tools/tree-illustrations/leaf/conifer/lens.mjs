@@ -10,7 +10,7 @@ export function drawLens(context, magnification, drawDetail) {
   context.save();
   fillEllipse(context, { ...LENS, radiusX: LENS.radius + RIM_WIDTH + 3 }, '#7D8B6A');
   fillEllipse(context, { ...LENS, radiusX: LENS.radius + RIM_WIDTH }, '#FFFFFF');
-  fillEllipse(context, { ...LENS, radiusX: LENS.radius }, '#F4F6E8');
+  fillEllipse(context, { ...LENS, radiusX: LENS.radius }, '#CDD5BC');
   context.clip();
   drawTransformed(context, { x: LENS.x, y: LENS.y, heading: 18, scale: magnification }, drawDetail);
   context.restore();

@@ -97,7 +97,7 @@ export default {
       startsAt: 0.04,
       endsAt: 0.48,
       curve: 0.42,
-      arch: { radius: 15, length: 17 }
+      arch: { radius: 15, length: 30 }
     },
     stalk: { length: 17, color: '#AE3B3B' },
     face: { color: '#548E3C', gloss: 0.15, quilting: 1.35 }

@@ -22,12 +22,9 @@ export default {
       face: { color: '#2E682A', gloss: 1, quilting: 1, waviness: 0.5 }
     },
     twig: { color: '#98884E', width: 24 },
-    sideShoots: [
-      { at: 0.1, turn: -62, length: 450 },
-      { at: 0.1, turn: 64, length: 430 }
-    ],
-    firstNodeAt: 0.56,
-    nodeSpacing: 140,
+    sideShoots: [{ at: 0.08, turn: -58, length: 560 }],
+    firstNodeAt: 0.42,
+    nodeSpacing: 135,
     leafLength: 205,
     isOpposite: true
   }

@@ -22,7 +22,7 @@ export default {
     branches: { angle: 48, crookedness: 0.13 },
     clumps: { radius: 66, spacing: 1.5 },
     bark: { color: '#8A8880', marks: 'smooth' },
-    foliage: { color: '#A8482A', sunColor: '#F8B850', length: 14, width: 8 }
+    foliage: { color: '#548A30', length: 14, width: 8 }
   },
   'turkey-oak': {
     crown: { width: 800, base: 250, widestAt: 520, topFullness: 1.75, irregularity: 0.18 },

@@ -72,8 +72,8 @@ export default {
   },
   'lawson-cypress': {
     isEvergreen: true,
-    crown: { width: 330, base: 30, widestAt: 170, topFullness: 1.3, irregularity: 0.07 },
-    trunk: { width: 30, nod: 34, leaderLength: 62 },
+    crown: { width: 330, base: 30, widestAt: 170, topFullness: 1.22, irregularity: 0.07 },
+    trunk: { width: 30, nod: 44, leaderLength: 92 },
     boughs: { tierCount: 38, perTier: 8, lowSlope: 8, highSlope: 36, sag: -0.06, tipLift: -0.3, scatter: 12 },
     branchlets: { spread: 28, hang: 30 },
     bark: { color: '#7C5242' },

@@ -16,7 +16,7 @@ export default {
     branches: { angle: 75, tipLift: 14 },
     clumps: { radius: 42, spacing: 1.3, twigCount: 12 },
     bark: { color: '#92948A', marks: 'smooth' },
-    foliage: { color: '#22582C', sunColor: '#B8DCB0', length: 13, accentColor: '#D42020' }
+    foliage: { color: '#22582C', sunColor: '#B8DCB0', length: 13, accentColor: '#D42020', accentProbability: 0.05 }
   },
   'cherry-laurel': {
     isEvergreen: true,

@@ -54,7 +54,7 @@ export default {
     branches: { angle: 26, arch: 0.34, tipLift: -30, twigWidth: 1.6 },
     clumps: { radius: 62, spacing: 1.55, twigCount: 10 },
     bark: { color: '#77764A', marks: 'smooth' },
-    foliage: { color: '#629444', length: 13, accentColor: '#FFD92E', accentDrop: 9 }
+    foliage: { color: '#629444', length: 13, accentColor: '#FFD92E', accentProbability: 0.3, accentDrop: 7 }
   },
   'field-maple': {
     crown: { width: 880, base: 210, widestAt: 530, irregularity: 0.08 },
