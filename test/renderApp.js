@@ -89,9 +89,10 @@ export async function renderApp({
     setPosition: value => runAndFlush(() => platform.location.setPosition(value)),
     pressAlertButton: text => runAndFlush(() => platform.dialogs.pressButton(text)),
     /** Kills the app and launches it again with the same storage and files. */
-    async restart() {
+    async restart({ now: launchTime = Date.now() } = {}) {
       screen.unmount();
       jest.clearAllTimers();
+      jest.setSystemTime(new Date(launchTime));
       Object.assign(app, await launchApp(platform));
     },
     ...(await launchApp(platform))

@@ -5,4 +5,7 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 
+// TZDate extends Date, and Jest's fake Date cannot be extended, so it must load before a test fakes the clock.
+require('@date-fns/tz');
+
 require('locales').initializeLocales();

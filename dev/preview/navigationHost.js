@@ -32,9 +32,7 @@ function StackScreen({ navigation, layout, entry, isVisible }) {
   return (
     <View style={[styles.screen, !isVisible && styles.hidden]} testID={isVisible ? 'visible-screen' : undefined}>
       {hasTopBar && <TopBar options={options.topBar} onBackPress={handleBackPress} />}
-      <View style={[styles.content, hasTopBar && styles.contentUnderTopBar, hasTabBar && styles.contentAboveTabBar]}>
-        {content}
-      </View>
+      <View style={styles.content}>{content}</View>
       {hasTabBar && (
         <TabBar options={options} tabs={layout.tabs} selectedTabId={layout.selectedTabId} onSelect={selectTab} />
       )}

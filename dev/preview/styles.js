@@ -8,9 +8,6 @@ export default StyleSheet.create({
   screen: { inset: 0, position: 'absolute' },
   hidden: { visibility: 'hidden' },
   content: { flex: 1 },
-  // A browser reports the same insets to every screen. On a phone a bar absorbs its inset, so these cancel it.
-  contentUnderTopBar: { marginTop: `calc(-1 * ${TOP_INSET})` },
-  contentAboveTabBar: { marginBottom: `calc(-1 * ${BOTTOM_INSET})` },
   topBar: { alignItems: 'center', flexDirection: 'row', paddingRight: 48, paddingTop: TOP_INSET, zIndex: 1 },
   backButton: { alignItems: 'center', height: 48, justifyContent: 'center', width: 48 },
   title: { flex: 1, textAlign: 'center' },
