@@ -73,5 +73,6 @@ export default [
   { name: 'trees-form-discard', run: app => openForm(app, 'Holly', 'By the gate').then(() => app.pressButton('Back')) },
   { name: 'trees-sightings-empty', run: app => openSection(app, 'My trees') },
   { name: 'trees-sightings', run: logSightings },
+  { name: 'trees-sightings-badges', run: app => logSightings(app).then(() => app.pressButton('Badges')) },
   { name: 'trees-sightings-list', run: app => logSightings(app).then(() => app.scrollToText('It took three of us')) }
 ];

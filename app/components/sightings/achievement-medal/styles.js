@@ -5,5 +5,5 @@ export default () =>
     medal: { alignItems: 'center', justifyContent: 'center' },
     shape: { position: 'absolute' },
     illustration: { backgroundColor: 'transparent' },
-    unearnedIllustration: { opacity: 0.4 }
+    unearnedIllustration: { opacity: 0.5 }
   });

@@ -9,7 +9,7 @@ import ScrollContent from 'components/common/scroll-content';
 import Section from 'components/common/section';
 import SkeletonGroup from 'components/common/skeleton-group';
 import SkeletonRow from 'components/common/skeleton-row';
-import AchievementList from 'components/sightings/achievement-list';
+import AchievementSummary from 'components/sightings/achievement-summary';
 import CollectionProgress from 'components/sightings/collection-progress';
 import SightingCard from 'components/sightings/sighting-card';
 import SightingConfirmation from 'components/sightings/sighting-confirmation';
@@ -46,7 +46,7 @@ function NoSightings() {
       <EmptyState icon={Leaf} title={t('sightings.emptyTitle')}>
         <Button label={t('sightings.identify')} onPress={() => dispatch(showSection('key'))} />
       </EmptyState>
-      <AchievementList sightings={[]} />
+      <AchievementSummary sightings={[]} />
     </ScrollContent>
   );
 }
@@ -74,7 +74,7 @@ export default function SightingList() {
     <View style={styles.header}>
       {addedSighting && <SightingConfirmation sighting={addedSighting} sightings={sightings} />}
       <CollectionProgress foundTreeIds={foundTreeIds} onShare={shareSightings} />
-      <AchievementList sightings={sightings} />
+      <AchievementSummary sightings={sightings} />
       <Section title={t('sightings.title')} />
     </View>
   );

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Card from 'components/common/card';
@@ -15,7 +14,6 @@ import createStyles from './styles';
 
 export default function CandidateCard({ tree, separatingTrait }) {
   const styles = useStyles(createStyles);
-  const { t } = useTranslation();
   const openTree = useOpenTree();
   // Without a separating trait, the species' own fruit is the picture that differs most after the leaf.
   const feature = getTreeFeatures(tree).find(({ trait }) => trait === (separatingTrait ?? 'fruit'));
@@ -23,7 +21,7 @@ export default function CandidateCard({ tree, separatingTrait }) {
   return (
     <Card style={styles.card} onPress={() => openTree(tree.id)}>
       <ListRow
-        leading={<Illustration imageUrl={tree.imageUrls.leaf} size="32%" />}
+        leading={<Illustration imageUrl={tree.imageUrls.leaf} size={100} />}
         title={tree.commonName}
         style={styles.summary}
       >
@@ -33,14 +31,7 @@ export default function CandidateCard({ tree, separatingTrait }) {
         <View style={styles.feature}>{feature && <TreeFeature feature={feature} />}</View>
       </ListRow>
       <HazardWarning tree={tree} style={styles.hazard} />
-      {Boolean(tree.identificationHint) && (
-        <View>
-          <Text variant="label" color="primary">
-            {t('trees.hintTitle')}
-          </Text>
-          <Text>{tree.identificationHint}</Text>
-        </View>
-      )}
+      {Boolean(tree.identificationHint) && <Text>{tree.identificationHint}</Text>}
     </Card>
   );
 }

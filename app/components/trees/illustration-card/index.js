@@ -12,7 +12,7 @@ export default function IllustrationCard({ imageUrl, label, labelVariant = 'labe
 
   return (
     <Card style={[styles.card, style]} {...cardProps}>
-      <Illustration imageUrl={imageUrl} size="100%" />
+      <Illustration imageUrl={imageUrl} size="100%" style={styles.illustration} />
       <View style={styles.caption}>
         <Text variant={labelVariant} font="semiBold" maxFontSizeMultiplier={1.7} style={styles.label}>
           {label}

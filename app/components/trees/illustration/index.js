@@ -14,7 +14,7 @@ export default function Illustration({ imageUrl, size, style }) {
     <View aria-hidden style={[styles.frame, { width: size }, style]}>
       <Image
         fadeDuration={0}
-        resizeMode="contain"
+        resizeMode={isTexture ? 'cover' : 'contain'}
         source={images[imageUrl]}
         style={isTexture ? styles.texture : styles.cutout}
       />

@@ -1,27 +1,21 @@
-import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import Card from 'components/common/card';
-import HorizontalList from 'components/common/horizontal-list';
-import Section from 'components/common/section';
+import BottomSheet from 'components/common/bottom-sheet';
 import Text from 'components/common/text';
 import AchievementMedal from 'components/sightings/achievement-medal';
-import { getAchievements } from 'helpers/achievements';
+import CardGrid from 'components/trees/card-grid';
 import { useStyles } from 'hooks/useStyles';
 
 import createStyles from './styles';
 
-const CARD_WIDTH = 128;
-
-function AchievementCard({ achievement }) {
+function Achievement({ achievement }) {
   const styles = useStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
   const { t } = useTranslation();
   const { id, count, isEarned, targetCount } = achievement;
 
   return (
-    <Card accessible style={[styles.card, { width: CARD_WIDTH * Math.max(fontScale, 1) }]}>
+    <View accessible style={styles.achievement}>
       <AchievementMedal achievement={achievement} size={92} />
       <Text variant="label" font="semiBold" style={styles.name}>
         {t(`achievements.${id}.name`)}
@@ -32,21 +26,23 @@ function AchievementCard({ achievement }) {
       <Text variant="caption" color={isEarned ? 'primary' : 'text'} font="semiBold">
         {isEarned ? t('achievements.earned') : t('achievements.progress', { count, targetCount })}
       </Text>
-    </Card>
+    </View>
   );
 }
 
-export default function AchievementList({ sightings }) {
+export default function AchievementSheet({ achievements, onClose }) {
+  const styles = useStyles(createStyles);
   const { t } = useTranslation();
-  const achievements = sortBy(getAchievements(sightings), ({ count, targetCount }) => -count / targetCount);
 
   return (
-    <Section title={t('achievements.title')}>
-      <HorizontalList>
-        {achievements.map(achievement => (
-          <AchievementCard key={achievement.id} achievement={achievement} />
-        ))}
-      </HorizontalList>
-    </Section>
+    <BottomSheet title={t('achievements.title')} onClose={onClose}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <CardGrid maxColumnCount={3}>
+          {achievements.map(achievement => (
+            <Achievement key={achievement.id} achievement={achievement} />
+          ))}
+        </CardGrid>
+      </ScrollView>
+    </BottomSheet>
   );
 }
