@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import Button from 'components/common/button';
+import ForestSheet from 'components/forest/forest-sheet';
 import DateField from 'components/sightings/date-field';
 import ForestField from 'components/sightings/forest-field';
-import ForestSheet from 'components/sightings/forest-sheet';
 import NoteField from 'components/sightings/note-field';
 import PickerField from 'components/sightings/picker-field';
 import TreeSheet from 'components/sightings/tree-sheet';
@@ -17,8 +17,6 @@ import { useTheme } from 'hooks/useTheme';
 
 import createStyles from './styles';
 
-const SHEETS_BY_FIELD_NAME = { treeId: TreeSheet, forestId: ForestSheet };
-
 /** `draft` is the result of useSightingDraft. */
 export default function SightingForm({ draft, isSaved, onSave }) {
   const styles = useStyles(createStyles);
@@ -27,7 +25,11 @@ export default function SightingForm({ draft, isSaved, onSave }) {
   const [openFieldName, setOpenFieldName] = useState(null);
   const { fields, nearest, setField } = draft;
   const tree = getTree(fields.treeId);
-  const Sheet = SHEETS_BY_FIELD_NAME[openFieldName];
+  const sheetProps = {
+    value: fields[openFieldName],
+    onClose: () => setOpenFieldName(null),
+    onSelect: value => setField(openFieldName, value)
+  };
 
   return (
     <>
@@ -54,13 +56,8 @@ export default function SightingForm({ draft, isSaved, onSave }) {
         <NoteField note={fields.note} onChange={note => setField('note', note)} />
         <Button disabled={isSaved} icon={Check} label={t('sightingForm.save')} onPress={onSave} />
       </KeyboardAwareScrollView>
-      {Sheet && (
-        <Sheet
-          value={fields[openFieldName]}
-          onClose={() => setOpenFieldName(null)}
-          onSelect={value => setField(openFieldName, value)}
-        />
-      )}
+      {openFieldName === 'treeId' && <TreeSheet {...sheetProps} />}
+      {openFieldName === 'forestId' && <ForestSheet noForestLabel={t('sightingForm.noForest')} {...sheetProps} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import SearchSheet from 'components/sightings/search-sheet';
+import SearchSheet from 'components/common/search-sheet';
 import { findTreesByName } from 'helpers/treeCatalog';
 
 function findOptions(searchText) {

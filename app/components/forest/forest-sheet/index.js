@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 
-import SearchSheet from 'components/sightings/search-sheet';
+import SearchSheet from 'components/common/search-sheet';
 import { getForestDistanceKm } from 'helpers/distance';
 import { findForestsByName } from 'helpers/forestSearch';
 import { useForests } from 'hooks/useForests';
@@ -11,7 +11,8 @@ function getOptions(forests) {
   return forests.map(forest => ({ value: forest.id, label: forest.name }));
 }
 
-export default function ForestSheet(sheetProps) {
+/** A choice of one forest id, nearest first. `noForestLabel` names the option whose value is null. */
+export default function ForestSheet({ noForestLabel, ...sheetProps }) {
   const { t } = useTranslation();
   const { forests } = useForests();
   const { position } = usePosition();
@@ -23,13 +24,13 @@ export default function ForestSheet(sheetProps) {
 
     const sortedForests = sortBy(forests, forest => (position ? getForestDistanceKm(position, forest) : forest.name));
 
-    return [{ value: null, label: t('sightingForm.noForest') }, ...getOptions(sortedForests)];
+    return [{ value: null, label: noForestLabel }, ...getOptions(sortedForests)];
   }
 
   return (
     <SearchSheet
-      title={t('sightingForm.chooseForest')}
-      placeholder={t('sightingForm.searchForests')}
+      title={t('forestSheet.title')}
+      placeholder={t('forestSheet.placeholder')}
       findOptions={findOptions}
       {...sheetProps}
     />

@@ -42,7 +42,7 @@ export default function SearchSheet({ title, placeholder, findOptions, value, on
           renderItem={renderOption}
           ListEmptyComponent={
             <Text color="textSecondary" style={styles.noResults}>
-              {t('sightingForm.noSearchResults')}
+              {t('searchSheet.noResults')}
             </Text>
           }
         />
