@@ -1,6 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { stringify } from 'csv-stringify/sync';
 import { from as copyFrom } from 'pg-copy-streams';
+
 import { runInTransaction } from '../database/pool.js';
 import {
   COPY_TO_STAGING_TABLE,

@@ -1,5 +1,6 @@
 import OsGridRef from 'geodesy/osgridref.js';
 import { toNormalised as normalisePostcode } from 'postcode';
+
 import { getSearchKey } from '../places/searchKey.js';
 
 // Each parser turns the fields of one CSV row into a row of staged_places, or null for a row that is not needed.
@@ -28,7 +29,9 @@ const NOMINAL_POPULATIONS = new Map([
 
 function isEngland(country) {
   if (!ENGLAND_IDENTIFIERS.has(country) && !OTHER_COUNTRY_IDENTIFIERS.has(country)) {
-    throw new Error(`country "${country}" is not one of ${[...ENGLAND_IDENTIFIERS, ...OTHER_COUNTRY_IDENTIFIERS]}`);
+    const identifiers = [...ENGLAND_IDENTIFIERS, ...OTHER_COUNTRY_IDENTIFIERS];
+
+    throw new Error(`country "${country}" is not one of ${identifiers.join(', ')}`);
   }
 
   return ENGLAND_IDENTIFIERS.has(country);
@@ -100,6 +103,10 @@ function parseOpenNamesRecord(fields) {
     return null;
   }
 
+  if (!id || !getSearchKey(name)) {
+    throw new Error(`ID "${id}" and NAME1 "${name}" must both have letters or digits`);
+  }
+
   const position = parseGridPosition(easting, northing);
   // A metropolitan district belongs to no county.
   const county = fields[OPEN_NAMES_COLUMN_INDEXES.county] || fields[OPEN_NAMES_COLUMN_INDEXES.district];
@@ -112,7 +119,7 @@ export function parseOrdnanceSurveyRecord(fields) {
   if (fields.length !== CODE_POINT_COLUMN_COUNT && fields.length !== OPEN_NAMES_COLUMN_COUNT) {
     throw new Error(
       `expected ${CODE_POINT_COLUMN_COUNT} comma-separated columns (Code-Point Open) or ` +
-        `${OPEN_NAMES_COLUMN_COUNT} (OS Open Names), found ${fields.length}`
+        `${OPEN_NAMES_COLUMN_COUNT} (OS Open Names), found ${fields.length}; use the file as downloaded`
     );
   }
 

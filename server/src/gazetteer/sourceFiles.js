@@ -3,6 +3,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream';
 import { parse } from 'csv-parse';
+
 import { SERVER_DIRECTORY } from '../config.js';
 import { parseBundledDistrict, parseBundledSettlement, parseOrdnanceSurveyRecord } from './recordParsers.js';
 
@@ -58,5 +59,9 @@ export async function* readPlaces({ filePath, hasHeader, parseRecord }) {
   } catch (error) {
     // A syntax error carries its own line number, because the parser reads ahead of the loop.
     throw new Error(`${filePath} row ${error.lines ?? rowNumber}: ${error.message}`, { cause: error });
+  }
+
+  if (rowNumber === 1) {
+    throw new Error(`${filePath} is empty. Download or unzip it again.`);
   }
 }

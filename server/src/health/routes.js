@@ -1,10 +1,13 @@
 import { Router } from 'express';
 
+import { selectContentRevision } from '../forests/queries.js';
+
 export function createHealthRoutes({ pool }) {
   const router = Router();
 
   router.get('/', async (request, response) => {
-    await pool.query('SELECT 1');
+    // Unlike SELECT 1, this also fails on a database that was never migrated.
+    await selectContentRevision(pool);
 
     response.json({ status: 'ok' });
   });

@@ -3,6 +3,7 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { beforeEach, describe, it } from 'node:test';
+
 import { importGazetteer } from '../../src/gazetteer/importGazetteer.js';
 import { searchPlaces } from '../../src/places/searchPlaces.js';
 import { setUpStorage } from '../helpers/api.js';
@@ -140,6 +141,7 @@ describe('an invalid source', () => {
     ['an unknown country', buildCodePointRow({ country: 'GB' }), 'country "GB" is not one of'],
     ['other columns', 'LA22 9DB,54.43,-2.96', 'expected 10 comma-separated columns'],
     ['Latin-1 text', buildOpenNamesRow({ name: 'Café End' }), '"Caf\uFFFD End, Westmorland and Furness" is not UTF-8'],
+    ['a missing id', buildOpenNamesRow({ id: '' }), 'ID "" and NAME1 "Ambleside"'],
     ['an oversized row', 'x'.repeat(20_000), 'Max Record Size']
   ]) {
     it(`is refused by file and row for ${description}`, async () => {
@@ -154,6 +156,10 @@ describe('an invalid source', () => {
     await assert.rejects(importRows([...Array(1500).fill(buildCodePointRow()), 'truncated']));
 
     assert.deepEqual(await searchLabels('LA22 9DB'), []);
+  });
+
+  it('is refused when a file is empty', async () => {
+    await assert.rejects(importRows([]), /rows.csv is empty/);
   });
 
   it('is refused when the directory has no CSV file', async () => {
