@@ -1,4 +1,5 @@
 import { distance } from '@turf/distance';
+
 import { findMediaFile, readFixture } from './fixtures.mjs';
 
 const DEFAULT_EVENT_LIMIT = 50;

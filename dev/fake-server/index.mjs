@@ -1,6 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import cors from 'cors';
 import express from 'express';
+
 import { listAccommodation, listEvents, listForests, listPlaces, summariseForest } from './content.mjs';
 import { findMediaFile, readFixture } from './fixtures.mjs';
 

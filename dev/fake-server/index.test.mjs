@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { beforeEach, describe, it } from 'node:test';
+
 import { contract, sendValidatedGet } from '../../server/test/helpers/contract.js';
 import { createFakeServer } from './index.mjs';
 

@@ -1,4 +1,5 @@
 import express from 'express';
+
 import { createAccommodationRoutes } from './accommodation/routes.js';
 import { createEventRoutes } from './events/routes.js';
 import { createForestRoutes } from './forests/routes.js';

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+
 import { parseConfig } from './config.js';
 
 const DATABASE_URL = 'postgres://localhost/spinney';

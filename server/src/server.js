@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { pino } from 'pino';
+
 import { createApp } from './app.js';
 import { loadConfig } from './config.js';
 import { createPool } from './database/pool.js';

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+
 import { parseSearchArea } from '../http/searchArea.js';
 import { selectAccommodation, selectAccommodationInArea } from './queries.js';
 

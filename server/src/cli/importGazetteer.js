@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+
 import { importGazetteer } from '../gazetteer/importGazetteer.js';
 import { resolveArgumentPath, runCommand } from './runCommand.js';
 

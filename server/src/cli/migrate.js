@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+
 import { createDatabaseIfAbsent, migrateDatabase } from '../database/setup.js';
 import { runCommand } from './runCommand.js';
 

@@ -1,4 +1,5 @@
 import path from 'node:path';
+
 import { loadConfig } from '../config.js';
 import { isDatabaseUnavailableError } from '../database/errors.js';
 import { createPool } from '../database/pool.js';

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
+
 import { SERVER_DIRECTORY } from '../config.js';
 import { createPool } from './pool.js';
 

@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import createHttpError from 'http-errors';
+
 import { parseSearchArea } from '../http/searchArea.js';
 import { selectEvents } from './queries.js';
 

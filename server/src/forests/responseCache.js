@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { LRUCache } from 'lru-cache';
+
 import { selectContentRevision } from './queries.js';
 
 // Bounds the delay before an import, or the loss of the database, becomes visible.

@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import createHttpError from 'http-errors';
+
 import { selectContentVersion, selectForest, selectForests } from './queries.js';
 import { createResponseCache, sendBody } from './responseCache.js';
 

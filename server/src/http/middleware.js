@@ -6,6 +6,7 @@ import { rateLimit } from 'express-rate-limit';
 import helmet from 'helmet';
 import createHttpError from 'http-errors';
 import { pinoHttp } from 'pino-http';
+
 import { SERVER_DIRECTORY } from '../config.js';
 
 export const CONTRACT_PATH = path.join(SERVER_DIRECTORY, 'openapi.yaml');

@@ -1,6 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import OpenApiValidator from 'express-openapi-validator';
 import createHttpError from 'http-errors';
+
 import { isDatabaseUnavailableError } from '../database/errors.js';
 
 const VALIDATOR_ERROR_TYPES = Object.values(OpenApiValidator.error);

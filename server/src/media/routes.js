@@ -1,6 +1,7 @@
 import path from 'node:path';
 import express from 'express';
 import createHttpError from 'http-errors';
+
 import { getPublicDirectory } from '../content/mediaStore.js';
 
 function setCacheHeaders(response, filePath) {

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+
 import { searchPlaces } from './searchPlaces.js';
 
 export function createPlaceRoutes({ pool }) {

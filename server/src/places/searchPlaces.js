@@ -1,4 +1,5 @@
 import { fix as fixPostcode, match as matchPostcodes, parse as parsePostcode } from 'postcode';
+
 import {
   isPostcodeExcluded,
   selectDistrict,

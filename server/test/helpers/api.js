@@ -4,6 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { after } from 'node:test';
 import { pino } from 'pino';
+
 import { createApp } from '../../src/app.js';
 import { parseConfig } from '../../src/config.js';
 import { sendValidatedGet } from './contract.js';

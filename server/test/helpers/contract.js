@@ -4,6 +4,7 @@ import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 import { load as parseYaml } from 'js-yaml';
 import supertest from 'supertest';
+
 import { CONTRACT_PATH } from '../../src/http/middleware.js';
 
 // The validator middleware sees only objects passed to response.json(), so this checks the bytes that were sent.

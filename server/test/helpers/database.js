@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import os from 'node:os';
+
 import { loadEnvironment } from '../../src/config.js';
 import { createPool } from '../../src/database/pool.js';
 import { createDatabaseIfAbsent, migrateDatabase, queryMaintenanceDatabase } from '../../src/database/setup.js';

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, it } from 'node:test';
+
 import { createPool } from '../../src/database/pool.js';
 import { setUpStorage, startApi } from '../helpers/api.js';
 import { startDatabaseProxy } from '../helpers/databaseProxy.js';

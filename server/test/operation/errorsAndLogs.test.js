@@ -3,6 +3,7 @@ import { beforeEach, describe, it } from 'node:test';
 import express from 'express';
 import OpenApiValidator from 'express-openapi-validator';
 import supertest from 'supertest';
+
 import { CONTRACT_PATH } from '../../src/http/middleware.js';
 import { setUpStorage, startApi } from '../helpers/api.js';
 

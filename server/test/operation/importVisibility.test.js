@@ -3,6 +3,7 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { beforeEach, describe, it } from 'node:test';
+
 import { importContent } from '../../src/content/importContent.js';
 import { setUpStorage, startApi } from '../helpers/api.js';
 import { lockTable, waitForBlockedStatement } from '../helpers/locks.js';

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
+
 import { importGazetteer } from '../../src/gazetteer/importGazetteer.js';
 import { setUpStorage, startApi } from '../helpers/api.js';
 import { contract } from '../helpers/contract.js';

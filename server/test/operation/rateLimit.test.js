@@ -1,4 +1,5 @@
 import { describe, it } from 'node:test';
+
 import { setUpStorage, startApi } from '../helpers/api.js';
 
 const storage = await setUpStorage();

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import readline from 'node:readline';
 import { describe, it } from 'node:test';
+
 import { SERVER_DIRECTORY } from '../../src/config.js';
 import { setUpStorage } from '../helpers/api.js';
 import { lockTable, waitForBlockedStatement } from '../helpers/locks.js';

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, it } from 'node:test';
+
 import { setUpStorage, startApi } from '../helpers/api.js';
 import { getIds, insertAccommodation } from '../helpers/records.js';
 

@@ -3,6 +3,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { beforeEach, describe, it } from 'node:test';
 import supertest from 'supertest';
+
 import { getPublicDirectory } from '../../src/content/mediaStore.js';
 import { setUpStorage, startApi } from '../helpers/api.js';
 
