@@ -123,8 +123,9 @@ paths:
       operationId: searchPlaces
       summary: Towns and postcodes in England
       description: |
-        Exact names come first, then names with a word that starts with `q`, each by population. An unknown postcode
-        returns its district. Fuzzy matches are returned only when nothing else matches.
+        Exact names come first, then names that start with `q` or have it as whole words, then names with a later word
+        that starts with `q`, each by population. An unknown postcode returns its district.
+        Fuzzy matches are returned only when nothing else matches.
       parameters:
         - name: q
           in: query

@@ -5,12 +5,18 @@ const MAX_EDIT_DISTANCE = 2;
 
 const DISTRICT_COLUMNS = `outcode AS name, town AS county, lat, lng, 'district' AS kind, false AS "isFuzzyMatch"`;
 
+/**
+ * Returns exact names, then names that start with searchKey or have it as whole words ("hull"), then other matches.
+ */
 export async function selectSettlements(pool, searchKey, textQuery) {
   const { rows } = await pool.query(
     `SELECT name, county, lat, lng, 'settlement' AS kind, false AS "isFuzzyMatch"
      FROM settlements
      WHERE search_vector @@ $2::tsquery
-     ORDER BY name_key = $1 DESC, strpos(' ' || name_key, ' ' || $1) > 0 DESC, population DESC, name, id
+     ORDER BY
+       name_key = $1 DESC,
+       starts_with(name_key, $1) OR strpos(' ' || name_key || ' ', ' ' || $1 || ' ') > 0 DESC,
+       population DESC, name, id
      LIMIT ${MAX_RESULT_COUNT}`,
     [searchKey, textQuery]
   );

@@ -60,6 +60,12 @@ describe('GET /places with a town', () => {
     assert.deepEqual((await searchNames('Wool')).slice(0, 2), ['Wool', 'Woolston']);
   });
 
+  it('prefers names that start with the text to larger towns with a later word that does', async () => {
+    const initials = (await searchNames('wh')).map(name => name.slice(0, 2));
+
+    assert.deepEqual(new Set(initials), new Set(['Wh']));
+  });
+
   it('orders towns with one name by population', async () => {
     const counties = (await searchPlaces('Newport')).map(place => place.county);
 
