@@ -10,3 +10,5 @@ export const MILES_PER_KM = 0.621371;
 export const UK_TIME_ZONE = 'Europe/London';
 
 export const FACILITIES = ['parking', 'toilets', 'cafe', 'play_area', 'cycle_hire', 'dog_friendly', 'accessible_paths'];
+export const EVENT_CATEGORIES = ['family', 'walk', 'run', 'cycling', 'music', 'nature', 'other'];
+export const ACCOMMODATION_TYPES = ['cabin', 'camping'];

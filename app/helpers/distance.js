@@ -1,4 +1,5 @@
 import { distance } from '@turf/distance';
+import sortBy from 'lodash/sortBy';
 
 const CAR_PARK_RADIUS_KM = 0.1;
 
@@ -55,4 +56,12 @@ export function getNearestForests(forests, origin, limit, predicate = () => true
   }
 
   return nearestForests;
+}
+
+/** Returns copies of `points` with their `distanceKm` from `origin`, nearest first. */
+export function sortByDistance(points, origin) {
+  return sortBy(
+    points.map(point => ({ ...point, distanceKm: getDistanceKm(origin, point) })),
+    'distanceKm'
+  );
 }

@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import Callout from 'components/common/callout';
 import OfflineBanner from 'components/common/offline-banner';
+import AccommodationSection from 'components/forest-detail/accommodation-section';
+import EventsSection from 'components/forest-detail/events-section';
 import ForestHeading from 'components/forest-detail/forest-heading';
 import ForestLayout from 'components/forest-detail/forest-layout';
 import ForestOverview from 'components/forest-detail/forest-overview';
+import GallerySection from 'components/forest-detail/gallery-section';
 import LocationSection from 'components/forest-detail/location-section';
 import PendingSections from 'components/forest-detail/pending-sections';
 import TrailsSection from 'components/forest-detail/trails-section';
@@ -39,9 +42,16 @@ export default function ForestDetailScreen({ forestId }) {
         />
       )}
       <ForestOverview forest={forest} now={now} />
-      {fullForest && <TrailsSection forest={fullForest} now={now} />}
+      {fullForest && (
+        <>
+          <TrailsSection forest={fullForest} now={now} />
+          <EventsSection forest={fullForest} now={now} />
+          {fullForest.hashtag && !status.isWithdrawn && <GallerySection forest={fullForest} />}
+        </>
+      )}
       {!fullForest && !status.isWithdrawn && <PendingSections isLoading={status.isLoading} />}
       <LocationSection forest={forest} />
+      <AccommodationSection forest={forest} />
     </ForestLayout>
   );
 }

@@ -11,7 +11,8 @@ async function scrollToSection(app, title) {
 export default [
   { name: 'forest', position: KESWICK, run: app => openForest(app, 'Whinlatter') },
   { name: 'forest-trails', run: app => scrollToSection(app, 'Beck and Larch Loop') },
-  { name: 'forest-location', run: app => scrollToSection(app, 'Getting there') },
+  { name: 'forest-events', run: app => scrollToSection(app, 'Visitor photos') },
+  { name: 'forest-location', run: app => scrollToSection(app, 'Stay nearby') },
   { name: 'forest-hours', run: app => openForest(app, 'Thames Chase').then(() => app.pressButton(/Today/)) },
   { name: 'forest-closed', run: app => openForest(app, 'Hardknott') },
   { name: 'forest-minimal', run: app => openForest(app, 'Savernake') },

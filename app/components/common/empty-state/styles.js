@@ -7,7 +7,8 @@ export default theme =>
       flexGrow: 1,
       gap: theme.spacing.sm,
       justifyContent: 'center',
-      padding: theme.spacing.lg
+      paddingHorizontal: theme.spacing.lg,
+      paddingVertical: theme.spacing.xxl
     },
     illustration: { marginBottom: theme.spacing.sm, padding: 14 },
     outerDisc: {

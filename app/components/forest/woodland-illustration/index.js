@@ -1,9 +1,15 @@
 import { memo, useId } from 'react';
-import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { createWoodlandScene, SCENE_HEIGHT, SCENE_WIDTH } from './scene';
 
-function WoodlandIllustration({ seedText }) {
+const FULL_VIEW_BOX = `0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`;
+const SUBJECT_VIEW_HEIGHT = 170;
+const SUBJECT_VIEW_BOX = `0 ${SCENE_HEIGHT - SUBJECT_VIEW_HEIGHT} ${SCENE_WIDTH} ${SUBJECT_VIEW_HEIGHT}`;
+const SUBJECT_TRANSFORM = `translate(${SCENE_WIDTH / 2} ${SCENE_HEIGHT - 16})`;
+
+/** A landscape that `seedText` determines. `subject` is an SVG component to draw in the centre of the foreground. */
+function WoodlandIllustration({ seedText, subject: Subject }) {
   const { palette, sun, ridgePaths } = createWoodlandScene(seedText);
   const gradientId = useId();
 
@@ -13,7 +19,7 @@ function WoodlandIllustration({ seedText }) {
       height="100%"
       width="100%"
       preserveAspectRatio="xMidYMax slice"
-      viewBox={`0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`}
+      viewBox={Subject ? SUBJECT_VIEW_BOX : FULL_VIEW_BOX}
     >
       <Defs>
         <LinearGradient id={gradientId} x1="0" x2="0" y1="0" y2="0.6">
@@ -26,6 +32,11 @@ function WoodlandIllustration({ seedText }) {
       {ridgePaths.map((path, index) => (
         <Path key={index} d={path} fill={palette.layers[index]} fillRule="nonzero" />
       ))}
+      {Subject && (
+        <G transform={SUBJECT_TRANSFORM}>
+          <Subject />
+        </G>
+      )}
     </Svg>
   );
 }

@@ -1,16 +1,14 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
-import Callout from 'components/common/callout';
 import EmptyState from 'components/common/empty-state';
 import IconDisc from 'components/common/icon-disc';
 import ListRow from 'components/common/list-row';
 import NeedsConnection from 'components/common/needs-connection';
+import NeedsConnectionCallout from 'components/common/needs-connection-callout';
 import Section from 'components/common/section';
-import SkeletonGroup from 'components/common/skeleton-group';
-import SkeletonRow from 'components/common/skeleton-row';
+import SkeletonList from 'components/common/skeleton-list';
 import { joinDetails } from 'helpers/format';
 
 function PlaceRow({ place, onPress }) {
@@ -34,16 +32,11 @@ export default function PlaceResults({ search, hasOtherResults = false }) {
   const offlineMessage = t('search.needsConnectionMessage');
 
   if (isLoading) {
-    return (
-      <SkeletonGroup>
-        <SkeletonRow imageSize={44} />
-        <SkeletonRow imageSize={44} />
-      </SkeletonGroup>
-    );
+    return <SkeletonList rowCount={2} imageSize={44} />;
   }
   if (!places) {
     return hasOtherResults ? (
-      <Callout icon={CloudOff} tone="surface" title={t('common.needsConnection')} message={offlineMessage} />
+      <NeedsConnectionCallout message={offlineMessage} />
     ) : (
       <NeedsConnection message={offlineMessage} isRetrying={isFetching} onRetry={refetch} />
     );

@@ -1,0 +1,30 @@
+import i18next from 'i18next';
+
+import { formatTime, formatWeekdayAndDate } from 'helpers/format';
+import { countCalendarDays, formatUkInstant, getUkDate } from 'helpers/ukTime';
+
+const RELATIVE_DATE_KEYS = ['events.today', 'events.tomorrow'];
+
+/** Returns "Today", "Tomorrow" or "Wednesday 13 January", with the year when it is not the year of `now`. */
+export function formatEventDate(date, now) {
+  const today = getUkDate(now);
+  const relativeKey = RELATIVE_DATE_KEYS[countCalendarDays(today, date)];
+  if (relativeKey) {
+    return i18next.t(relativeKey);
+  }
+
+  const isCurrentYear = date.startsWith(today.slice(0, 'YYYY'.length));
+
+  return formatUkInstant(date, isCurrentYear ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy');
+}
+
+/** Returns "10:00–12:00", with both dates when the event ends on another UK date. */
+export function formatEventTimes({ startsAt, endsAt }) {
+  if (getUkDate(startsAt) === getUkDate(endsAt)) {
+    return i18next.t('events.timeRange', { start: formatTime(startsAt), end: formatTime(endsAt) });
+  }
+
+  const [start, end] = [startsAt, endsAt].map(instant => `${formatWeekdayAndDate(instant)} ${formatTime(instant)}`);
+
+  return i18next.t('events.timeRangeAcrossDates', { start, end });
+}

@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+
+import HeroLayout from 'components/common/hero-layout';
+import EventActions from 'components/events/event-actions';
+import EventSummary from 'components/events/event-summary';
+import ForestImage from 'components/forest/forest-image';
+import { useForests } from 'hooks/useForests';
+
+export default function EventDetailScreen({ event }) {
+  const { forests } = useForests();
+  const forest = forests.find(({ id }) => id === event.forestId) ?? { id: event.forestId };
+
+  return (
+    <HeroLayout
+      isPhoto
+      title={event.title}
+      hero={<ForestImage forest={forest} isHero style={StyleSheet.absoluteFill} />}
+      heroHeightRatio={0.28}
+      footer={!event.cancelled && <EventActions event={event} address={forest.address} />}
+    >
+      <EventSummary event={event} address={forest.address} />
+    </HeroLayout>
+  );
+}

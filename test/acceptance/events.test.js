@@ -1,0 +1,195 @@
+import { fireEvent } from '@testing-library/react-native';
+import range from 'lodash/range';
+
+import { SCREENS } from 'navigation/screenNames';
+
+import { createFakeCalendar } from '../../dev/platform/calendar';
+import { buildEvent, buildForest, buildForestAt } from '../factories';
+import { flushUpdates, getScreen, pressButton, pressElement, renderApp, selectTab } from '../renderApp';
+
+async function renderEvents(options) {
+  const app = await renderApp({ forests: [buildForest()], events: [buildEvent()], ...options });
+  await selectTab(SCREENS.events);
+
+  return app;
+}
+
+async function renderEventDetail(eventFields, calendarOptions) {
+  const app = await renderEvents({
+    events: [buildEvent(eventFields)],
+    platform: { calendar: createFakeCalendar(calendarOptions) }
+  });
+  await pressButton(/Den building/);
+
+  return app;
+}
+
+function pressFilter(name) {
+  return pressElement(getScreen().getByRole('checkbox', { name }));
+}
+
+function getLastQuery(api) {
+  return Object.fromEntries(new URLSearchParams(api.requestedUrls.at(-1).split('?')[1]));
+}
+
+describe('the list', () => {
+  it('hides an event that has ended', async () => {
+    const pastEvent = buildEvent({
+      id: 'dawn-walk',
+      title: 'Dawn walk',
+      startsAt: '2027-01-12T07:00:00Z',
+      endsAt: '2027-01-12T09:00:00Z'
+    });
+
+    await renderEvents({ events: [pastEvent, buildEvent()], now: '2027-01-12T12:00:00Z' });
+
+    expect(getScreen().getByRole('button', { name: /Whinlatter/ })).toHaveTextContent(/Den building/);
+  });
+
+  it('shows UK times, the forest and its distance', async () => {
+    await renderEvents({ events: [buildEvent({ startsAt: '2027-07-03T09:00:00Z', endsAt: '2027-07-03T11:00:00Z' })] });
+
+    expect(getScreen().getByText('10:00–12:00 · Whinlatter · 0.0 km')).toBeOnTheScreen();
+  });
+
+  it('labels a cancelled event', async () => {
+    await renderEvents({ events: [buildEvent({ cancelled: true })] });
+
+    expect(getScreen().getByText('Cancelled')).toBeOnTheScreen();
+  });
+
+  it('strikes through a cancelled event', async () => {
+    await renderEvents({ events: [buildEvent({ cancelled: true })] });
+
+    expect(getScreen().getByText('Den building')).toHaveStyle({ textDecorationLine: 'line-through' });
+  });
+
+  it('requests the next page at the end of a full page', async () => {
+    const { api } = await renderEvents({ events: range(50).map(index => buildEvent({ id: `event-${index}` })) });
+
+    fireEvent(getScreen().getByTestId('event-list'), 'endReached');
+    await flushUpdates();
+
+    expect(getLastQuery(api)).toEqual({ limit: '50', offset: '50' });
+  });
+});
+
+describe('filters', () => {
+  it('requests Saturday and Sunday for "This weekend"', async () => {
+    const { api } = await renderEvents();
+
+    await pressFilter('This weekend');
+
+    expect(getLastQuery(api)).toMatchObject({ from: '2027-01-16T00:00:00.000Z', to: '2027-01-18T00:00:00.000Z' });
+  });
+
+  it('sends a position rounded to two decimals for "Near me"', async () => {
+    const { api } = await renderEvents();
+
+    await pressFilter('Near me');
+
+    expect(getLastQuery(api)).toMatchObject({ lat: '54.61', lng: '-3.23', radiusKm: '50' });
+  });
+
+  it('requests the selected category', async () => {
+    const { api } = await renderEvents();
+
+    await pressButton('All categories');
+    await pressElement(getScreen().getByRole('radio', { name: 'Music' }));
+
+    expect(getLastQuery(api)).toMatchObject({ category: 'music' });
+  });
+
+  it('requests the selected forest', async () => {
+    const { api } = await renderEvents();
+
+    await pressButton('All forests');
+    await pressElement(getScreen().getByRole('radio', { name: 'Whinlatter' }));
+
+    expect(getLastQuery(api)).toMatchObject({ forestId: 'whinlatter' });
+  });
+});
+
+describe('offline', () => {
+  async function restartOffline(app) {
+    await app.setIsConnected(false);
+    await app.restart();
+    await selectTab(SCREENS.events);
+  }
+
+  it('shows saved events', async () => {
+    await restartOffline(await renderEvents());
+
+    expect(getScreen().getByText('Den building')).toBeOnTheScreen();
+  });
+
+  it('applies "Near me" to saved events', async () => {
+    const forests = [buildForestAt('Bedgebury', { lat: 51.07, lng: 0.45 })];
+    await restartOffline(await renderEvents({ forests, events: [buildEvent({ forestId: 'bedgebury' })] }));
+
+    await pressFilter('Near me');
+
+    expect(getScreen().getByText('No events match')).toBeOnTheScreen();
+  });
+
+  it('shows "Needs a connection" when nothing is saved', async () => {
+    await renderEvents({ isConnected: false });
+
+    expect(getScreen().getByText('Needs a connection')).toBeOnTheScreen();
+  });
+});
+
+describe('Add to calendar', () => {
+  it('saves the event in the primary writable calendar', async () => {
+    const { platform } = await renderEventDetail();
+
+    await pressButton('Add to calendar');
+
+    expect(platform.calendar.savedEvents).toMatchObject([
+      { calendarId: '2', title: 'Den building', startsAt: '2027-01-16T10:00:00.000Z' }
+    ]);
+  });
+
+  it('cannot be pressed again after saving', async () => {
+    await renderEventDetail();
+
+    await pressButton('Add to calendar');
+
+    expect(getScreen().getByRole('button', { name: 'Added to calendar' })).toBeDisabled();
+  });
+
+  it('offers the settings when permission is refused', async () => {
+    const app = await renderEventDetail({}, { permission: 'denied' });
+
+    await pressButton('Add to calendar');
+    await app.pressAlertButton('Open settings');
+
+    expect(app.platform.links.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('says how to continue when no calendar is writable', async () => {
+    const { platform } = await renderEventDetail({}, { calendars: [{ id: '1', isWritable: false }] });
+
+    await pressButton('Add to calendar');
+
+    expect(platform.dialogs.getAlert().message).toBe(
+      'Add a calendar or an account in your calendar app, then try again.'
+    );
+  });
+});
+
+it('opens the booking page outside the app', async () => {
+  const { platform } = await renderEventDetail({ bookingUrl: 'https://example.org/book' });
+
+  await pressButton('Open booking page');
+
+  expect(platform.links.openUrl).toHaveBeenCalledWith('https://example.org/book');
+});
+
+it('lists the next five events on Forest detail', async () => {
+  await renderApp({ forests: [buildForest({ events: range(6).map(index => buildEvent({ id: `event-${index}` })) })] });
+
+  await pressButton(/^Whinlatter/);
+
+  expect(getScreen().getAllByText('Den building')).toHaveLength(5);
+});
