@@ -6,6 +6,7 @@
     <meta name="color-scheme" content="light dark" />
     <title>Spinney preview</title>
     <link rel="icon" href="/assets/app/assets/icons/tab-trees.png" />
+    <link rel="stylesheet" href="/leaflet/leaflet.css" />
     <style>
       @font-face {
         font-family: FiraSans-Regular;

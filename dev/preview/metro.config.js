@@ -1,6 +1,7 @@
 const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const { mergeConfig } = require('@react-native/metro-config');
+const express = require('express');
 
 const appConfig = require('../../metro.config');
 
@@ -10,16 +11,18 @@ function resolveRequest(context, moduleName, platform) {
   return context.resolveRequest({ ...context, preferNativePlatform: false }, rendererModuleName, platform);
 }
 
+function sendPage(request, response) {
+  const html = readFileSync(path.join(__dirname, 'index.html'), 'utf8');
+
+  response.send(html.replace('API_URL', process.env.API_URL));
+}
+
 function enhanceMiddleware(metroMiddleware) {
-  return function handleRequest(request, response, next) {
-    if (new URL(request.url, 'http://localhost').pathname !== '/') {
-      return metroMiddleware(request, response, next);
-    }
-
-    const html = readFileSync(path.join(__dirname, 'index.html'), 'utf8');
-
-    return response.setHeader('Content-Type', 'text/html').end(html.replace('API_URL', process.env.API_URL));
-  };
+  return express()
+    .get('/', sendPage)
+    .use('/tiles', express.static(path.join(appConfig.projectRoot, 'app/assets/tiles')))
+    .use('/leaflet', express.static(path.dirname(require.resolve('leaflet'))))
+    .use(metroMiddleware);
 }
 
 module.exports = mergeConfig(appConfig, {
