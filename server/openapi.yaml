@@ -146,7 +146,9 @@ paths:
     get:
       operationId: listGalleryPhotos
       summary: Public photos with the forest's hashtag, newest first
-      description: When the provider is slow or refuses, the last cached photos, or 503 if there are none.
+      description: >-
+        When the provider is slow or refuses, the last cached photos, or 503 if there are none. Empty when the forest
+        has no hashtag or no provider is configured.
       parameters:
         - $ref: '#/components/parameters/ForestId'
       responses:
@@ -163,7 +165,9 @@ paths:
     get:
       operationId: listNews
       summary: Recent posts of one social feed, newest first
-      description: When the provider is slow or refuses, the last cached posts, or 503 if there are none.
+      description: >-
+        When the provider is slow or refuses, the last cached posts, or 503 if there are none. Empty when the feed is
+        not configured.
       parameters:
         - name: feed
           in: query
@@ -174,7 +178,7 @@ paths:
           description: The posts.
           content:
             application/json:
-              schema: { type: array, items: { $ref: '#/components/schemas/SocialPost' } }
+              schema: { type: array, maxItems: 30, items: { $ref: '#/components/schemas/SocialPost' } }
         '400': { $ref: '#/components/responses/BadRequest' }
         '503': { $ref: '#/components/responses/Unavailable' }
         default: { $ref: '#/components/responses/Error' }

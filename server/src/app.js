@@ -2,6 +2,8 @@ import express from 'express';
 
 import { createAccommodationRoutes } from './accommodation/routes.js';
 import { createEventRoutes } from './events/routes.js';
+import { createFeedCache } from './feeds/feedCache.js';
+import { createFeedRoutes } from './feeds/routes.js';
 import { createForestRoutes } from './forests/routes.js';
 import { createHealthRoutes } from './health/routes.js';
 import { createMiddleware } from './http/middleware.js';
@@ -12,13 +14,20 @@ import { createPlaceRoutes } from './places/routes.js';
 /**
  * Builds the API. clock.now() returns the current time in milliseconds since the epoch.
  */
-export function createApp({ pool, config, logger, clock = Date }) {
+export function createApp({
+  pool,
+  config,
+  logger,
+  clock = Date,
+  feedCache = createFeedCache({ pool, logger, clock })
+}) {
   const app = express();
 
   app.set('trust proxy', config.trustedProxyCount);
   app.use(createMiddleware({ config, logger }));
 
   app.use(createForestRoutes({ pool, clock }));
+  app.use(createFeedRoutes({ pool, config, feedCache }));
   app.use('/events', createEventRoutes({ pool, clock }));
   app.use('/accommodation', createAccommodationRoutes({ pool }));
   app.use('/places', createPlaceRoutes({ pool }));

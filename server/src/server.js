@@ -5,6 +5,7 @@ import { pino } from 'pino';
 import { createApp } from './app.js';
 import { loadConfig } from './config.js';
 import { createPool } from './database/pool.js';
+import { createFeedCache } from './feeds/feedCache.js';
 import { drainServer } from './http/drainServer.js';
 
 // With the pool's connection timeout, this stays below the 10 s after which the app gives up.
@@ -17,7 +18,9 @@ async function runServer() {
   const config = loadConfig();
   const logger = pino();
   const pool = createPool(config.databaseUrl, { statementTimeoutMs: STATEMENT_TIMEOUT_MS, logger });
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp({ pool, config, logger }));
+  const feedCache = createFeedCache({ pool, logger });
+  const app = createApp({ pool, config, logger, feedCache });
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
 
   await once(server.listen(config.port), 'listening');
@@ -27,6 +30,7 @@ async function runServer() {
   logger.info('Draining');
 
   await drainServer(server);
+  await feedCache.waitForRefreshes();
   await pool.end();
 }
 

@@ -7,6 +7,7 @@ import { pino } from 'pino';
 
 import { createApp } from '../../src/app.js';
 import { parseConfig } from '../../src/config.js';
+import { createFeedCache } from '../../src/feeds/feedCache.js';
 import { sendValidatedGet } from './contract.js';
 import { createTestDatabase } from './database.js';
 
@@ -31,24 +32,35 @@ export async function setUpStorage() {
  * Starts the API for one test, with empty caches and a clock that is stopped at START_TIME. get() is Supertest's, and
  * also checks the response against openapi.yaml.
  */
-export async function startApi(testContext, { pool, databaseUrl, mediaDirectory }, environment = {}) {
+export async function startApi(
+  testContext,
+  { pool, databaseUrl, mediaDirectory },
+  environment = {},
+  feedTimeouts = {}
+) {
   let nowMs = Date.parse(START_TIME);
   const logLines = [];
+  const logger = pino({}, { write: line => logLines.push(line) });
+  const clock = { now: () => nowMs };
+  const feedCache = createFeedCache({ pool, logger, clock, ...feedTimeouts });
 
   const server = createApp({
     pool,
     config: parseConfig({ DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory, ...environment }),
-    logger: pino({}, { write: line => logLines.push(line) }),
-    clock: { now: () => nowMs }
+    logger,
+    clock,
+    feedCache
   }).listen(0, '127.0.0.1');
 
   await once(server, 'listening');
   testContext.after(() => server.close());
+  testContext.after(feedCache.waitForRefreshes);
 
   return {
     server,
     logLines,
     get: url => sendValidatedGet(server, url),
+    waitForRefreshes: feedCache.waitForRefreshes,
     advanceClock(durationMs) {
       nowMs += durationMs;
     }
