@@ -1,12 +1,12 @@
+import { useMemo } from 'react';
+
+import { applyForestSummary } from 'helpers/forestSummary';
+import { useForests } from 'hooks/useForests';
 import { useManifestIndex } from 'hooks/useManifestIndex';
 import { useSavedQuery } from 'hooks/useSavedQuery';
 import { useServices } from 'hooks/useServices';
 
-/**
- * Returns the full record of a forest. A downloaded forest has the latest hours, notices and events with the trails
- * and images of its download. No request is made while forestId is absent.
- */
-export function useForest(forestId) {
+function useForestRecord(forestId) {
   const { downloadManager } = useServices();
   const isIndexLoaded = useManifestIndex(index => index.isLoaded());
   const storedForest = useManifestIndex(index => index.getStoredForestsById().get(forestId));
@@ -28,4 +28,20 @@ export function useForest(forestId) {
   }
 
   return { ...status, forest: data, savedAt, isLoading, isWithdrawn: isNotFound };
+}
+
+/**
+ * Returns the full record of a forest. A downloaded forest has the latest hours, notices and events with the trails
+ * and images of its download. No request is made while forestId is absent.
+ */
+export function useForest(forestId) {
+  const { forest: record, ...status } = useForestRecord(forestId);
+  const forestList = useForests();
+
+  // Offline, a record that was saved weeks ago can lack a closure that yesterday's forest list has.
+  const isListNewer = Date.parse(forestList.savedAt) > Date.parse(status.savedAt);
+  const summary = isListNewer ? forestList.forests.find(({ id }) => id === forestId) : undefined;
+  const forest = useMemo(() => (summary ? applyForestSummary(record, summary) : record), [record, summary]);
+
+  return { ...status, forest };
 }
