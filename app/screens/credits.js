@@ -7,14 +7,16 @@ import Text from 'components/common/text';
 import LinkRow from 'components/settings/link-row';
 import { CREDIT_GROUPS } from 'config/credits';
 import { useOpenUrl } from 'hooks/useOpenUrl';
+import { useTheme } from 'hooks/useTheme';
 
 export default function CreditsScreen() {
+  const { spacing } = useTheme();
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
 
   return (
     <Screen>
-      <ScrollContent>
+      <ScrollContent contentContainerStyle={{ gap: spacing.xl }}>
         <Text color="textSecondary">{t('credits.introduction')}</Text>
         {CREDIT_GROUPS.map(group => (
           <Section key={group.id} title={t(`credits.groups.${group.id}`)}>

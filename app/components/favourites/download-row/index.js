@@ -1,7 +1,7 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import IconButton from 'components/common/icon-button';
 import ListRow from 'components/common/list-row';
@@ -15,10 +15,14 @@ import { isAvailableOffline } from 'store/downloads';
 
 import createStyles from './styles';
 
+// Below this width at the default text size, two buttons side by side leave too little room for the name.
+const MIN_WIDE_LAYOUT_WIDTH = 360;
+
 /** A forest, or the map of one `trail`, with its download's status and actions. */
 export default function DownloadRow({ forest, trail, isWithdrawn = false, leading, extraOptions, onPress }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const download = useDownload(forest, trail);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -38,7 +42,7 @@ export default function DownloadRow({ forest, trail, isWithdrawn = false, leadin
           </Text>
         )}
       </ListRow>
-      <View style={styles.buttons}>
+      <View style={width / fontScale < MIN_WIDE_LAYOUT_WIDTH ? styles.buttonColumn : styles.buttonRow}>
         {action && (
           <IconButton
             icon={action.icon}

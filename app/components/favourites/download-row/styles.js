@@ -4,5 +4,6 @@ export default theme =>
   StyleSheet.create({
     row: { alignItems: 'center', flexDirection: 'row' },
     summary: { flex: 1, paddingRight: theme.spacing.sm },
-    buttons: { flexDirection: 'row' }
+    buttonRow: { flexDirection: 'row' },
+    buttonColumn: { marginRight: theme.spacing.sm, marginVertical: theme.spacing.sm }
   });

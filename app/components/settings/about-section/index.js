@@ -45,7 +45,7 @@ function ContentUpdatedRow() {
         <IconButton
           icon={RefreshCw}
           label={t('settings.refreshContent')}
-          variant="plain"
+          variant="secondary"
           disabled={isFetching}
           onPress={refreshContent}
         />
