@@ -73,9 +73,31 @@ describe('an RSS item is dropped', () => {
 
   for (const [description, itemArguments] of Object.entries(ARGUMENTS_BY_CASE)) {
     it(description, () => {
-      assert.equal(parseRssItem(...itemArguments), undefined);
+      const xml = buildRss(buildRssItem(...itemArguments), buildRssItem({ description: 'Bats' }));
+
+      const texts = parseNewsPosts(xml, FEED_URL).map(post => post.body.text);
+
+      assert.deepEqual(texts, ['Bats']);
     });
   }
+});
+
+describe('a feed', () => {
+  it('is malformed when every item is invalid', () => {
+    assert.throws(() => parseRssItem({ pubDate: 'yesterday' }), { message: /^No feed item has/ });
+  });
+
+  it('is empty when every item has a content warning', () => {
+    assert.deepEqual(parseNewsPosts(buildRss(buildRssItem({ title: 'CW: deer' })), FEED_URL), []);
+  });
+
+  it('may be RSS 1.0', () => {
+    const xml = `<rdf:RDF xmlns="http://purl.org/rss/1.0/" xmlns:dc="http://purl.org/dc/elements/1.1/"
+      xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#"><channel><title>News</title></channel>
+      ${buildRssItem({ pubDate: null, 'dc:date': '2027-02-02T08:00:00Z' })}</rdf:RDF>`;
+
+    assert.equal(parseNewsPosts(xml, FEED_URL)[0].body.postedAt, '2027-02-02T08:00:00.000Z');
+  });
 });
 
 describe('an Atom entry', () => {
@@ -152,6 +174,8 @@ describe("a post's text", () => {
 describe("a post's image", () => {
   const XML_BY_SOURCE = {
     'media:content': '<media:content url="/owl.jpg" medium="image"/>',
+    'the widest media:content':
+      '<media:content url="/small.jpg" width="140"/><media:content url="/owl.jpg" width="460"/>',
     'an enclosure': '<enclosure url="/owl.jpg" type="image/jpeg" length="1"/>',
     "a video's thumbnail": `<media:group><media:content url="/owl.mp4" type="video/mp4" medium="image"/>
       <media:thumbnail url="/owl.jpg"/></media:group>`,
@@ -164,6 +188,10 @@ describe("a post's image", () => {
       assert.equal(parseRssItem({}, xml).imageUrl, 'https://example.org/owl.jpg');
     });
   }
+
+  it('is not a thumbnail the size of an avatar', () => {
+    assert.equal(parseRssItem({}, '<media:thumbnail url="/author.jpg" width="72"/>').imageUrl, null);
+  });
 
   it('is null when its URL is not http(s)', () => {
     assert.equal(parseDescription('Owls<img src="data:image/png;base64,AAAA">').imageUrl, null);

@@ -30,7 +30,7 @@ const FAILURES = {
   'answers 500': { respond: response => response.sendStatus(500), reason: /^HTTP 500$/ },
   'sends an HTML page': { respond: response => response.send('<html>Maintenance</html>'), reason: /is not a/ },
   'sends an empty body': { respond: response => response.end(), reason: /is not a/ },
-  'sends JSON of another shape': { respond: response => response.json([{ name: 'a' }]), reason: /is not a/ },
+  'sends JSON of another shape': { respond: response => response.json([{ id: '1' }]), reason: /is not a/ },
   'truncates the document': { respond: (response, body) => response.send(body.slice(0, -6)), reason: /is not a/ },
   'sends over 5 MB': {
     respond: (response, body) => response.end(body.padEnd(OVERSIZED_BODY_LENGTH)),

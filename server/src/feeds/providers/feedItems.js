@@ -1,13 +1,14 @@
 import { parseFeed } from 'feedsmith';
 
-import { convertHtmlToText, findImageUrls } from './html.js';
+import { convertHtmlToText, findImageUrls, isIconSized } from './html.js';
 import { ProviderError } from './request.js';
 
-const ROOT_END_TAG_PATTERN = /<\/(\w+:)?(rss|feed)\s*>/;
+const ROOT_END_TAG_PATTERN = /<\/(\w+:)?(rss|RDF|feed)\s*>/;
+const IMAGE_EXTENSION_PATTERN = /\.(jpe?g|png|webp)(\?|$)/i;
 
 // The type decides where there is one, because Mastodon gives looping videos the medium "image".
-function isImage({ type, medium }) {
-  return type ? type.startsWith('image/') : medium === 'image';
+function isImage({ type, medium, url = '' }) {
+  return type ? type.startsWith('image/') : medium === 'image' || IMAGE_EXTENSION_PATTERN.test(url);
 }
 
 // Media RSS allows thumbnails and ratings on the item, on a group, and on each content element.
@@ -17,8 +18,11 @@ function readMedia(media = {}) {
   const elements = [...containers, ...contents];
   const thumbnails = elements.flatMap(element => element.thumbnails ?? []);
 
+  // A feed may list one image in several sizes.
+  const widestImages = contents.filter(isImage).sort((first, second) => (second.width ?? 0) - (first.width ?? 0));
+
   return {
-    imageUrls: [...contents.filter(isImage), ...thumbnails].map(image => image.url),
+    imageUrls: [...widestImages, ...thumbnails].filter(image => !isIconSized(image)).map(image => image.url),
     isSensitive: elements.some(element => element.ratings?.some(rating => rating.value === 'adult'))
   };
 }
@@ -85,7 +89,8 @@ function parseDocument(xml) {
 export function readFeedItems(xml) {
   const { format, feed } = parseDocument(xml);
 
-  if (format === 'rss') {
+  // "rdf" is RSS 1.0.
+  if (format === 'rss' || format === 'rdf') {
     return (feed.items ?? []).map(item => readRssItem(item, feed));
   }
 

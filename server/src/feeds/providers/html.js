@@ -5,7 +5,7 @@ import { DomUtils, parseDocument } from 'htmlparser2';
 const MAX_HTML_LENGTH = 20_000;
 const MAX_ELEMENT_DEPTH = 100;
 
-// Anything narrower is an icon or a tracking pixel.
+// Anything narrower is an icon, an avatar or a tracking pixel.
 const MIN_IMAGE_WIDTH_PX = 100;
 const EMOJI_CLASS_PATTERN = /emoji|smiley/;
 
@@ -29,10 +29,12 @@ export function convertHtmlToText(html = '') {
   return convertHtml(html.slice(0, MAX_HTML_LENGTH)).trim();
 }
 
-function isPhotoElement({ name, attribs }) {
-  const isDecoration = Number(attribs.width) < MIN_IMAGE_WIDTH_PX || EMOJI_CLASS_PATTERN.test(attribs.class ?? '');
+export function isIconSized({ width }) {
+  return Number(width) < MIN_IMAGE_WIDTH_PX;
+}
 
-  return name === 'img' && !isDecoration;
+function isPhotoElement({ name, attribs }) {
+  return name === 'img' && !isIconSized(attribs) && !EMOJI_CLASS_PATTERN.test(attribs.class ?? '');
 }
 
 export function findImageUrls(html = '') {

@@ -9,7 +9,7 @@ import { ProviderError, sendProviderRequest } from './request.js';
 const PAGE_SIZE = 40;
 const MAX_PAGE_COUNT = 5;
 
-const pageSchema = z.array(z.looseObject({ id: z.string().regex(/^[\w-]{1,100}$/) }));
+const pageSchema = z.array(z.looseObject({ id: z.string().regex(/^[\w-]{1,100}$/), account: z.looseObject({}) }));
 const unknownHashtagSchema = z.object({ error: z.literal('Record not found') }).transform(() => []);
 
 // Children use the app, so a status is dropped unless it says that it is public and not sensitive.

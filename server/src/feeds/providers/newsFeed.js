@@ -4,7 +4,7 @@ import iconv from 'iconv-lite';
 import { parseBlockTarget } from '../blocklist.js';
 import { parseHttpUrl } from '../httpUrl.js';
 import { readFeedItems } from './feedItems.js';
-import { sendProviderRequest } from './request.js';
+import { ProviderError, sendProviderRequest } from './request.js';
 
 const ACCEPTED_TYPES = 'application/rss+xml, application/atom+xml, application/xml;q=0.9, */*;q=0.8';
 const MAX_TEXT_LENGTH = 600;
@@ -48,11 +48,11 @@ function formatText(item) {
   return `${text.slice(0, MAX_TEXT_LENGTH - 1).replace(/\s+\S*$/, '')}…`.toWellFormed();
 }
 
-function parsePost(item, feedOrigin) {
-  if (item.isSensitive || [item.title, item.summary].some(text => CONTENT_WARNING_PATTERN.test(text))) {
-    return null;
-  }
+function hasContentWarning({ title, summary }) {
+  return CONTENT_WARNING_PATTERN.test(title) || CONTENT_WARNING_PATTERN.test(summary);
+}
 
+function parsePost(item, feedOrigin) {
   const baseUrl = parseHttpUrl(item.baseUrl, feedOrigin) ?? feedOrigin;
   const link = parseHttpUrl(item.link, baseUrl);
   const imageUrl = item.imageUrls.map(url => parseHttpUrl(url, baseUrl)).find(Boolean) ?? null;
@@ -73,9 +73,14 @@ export function parseNewsPosts(xml, feedUrl) {
   // Relative links resolve against the origin alone, because the rest of feedUrl can contain a credential.
   const { origin } = new URL(feedUrl);
 
-  return readFeedItems(xml)
-    .map(item => parsePost(item, origin))
-    .filter(Boolean);
+  const items = readFeedItems(xml).filter(item => !item.isSensitive && !hasContentWarning(item));
+  const posts = items.map(item => parsePost(item, origin)).filter(Boolean);
+
+  if (items.length > 0 && posts.length === 0) {
+    throw new ProviderError('No feed item has content, a valid date and an http(s) link');
+  }
+
+  return posts;
 }
 
 export async function fetchNewsPosts({ feedUrl, signal }) {
