@@ -6,7 +6,7 @@ const METRO_PORT = Number(process.env.RCT_METRO_PORT || 8081);
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT || 8090);
 
 async function startServices(startApi) {
-  const api = await startApi({ port: API_PORT, previewPort: PREVIEW_PORT });
+  const api = await startApi({ port: API_PORT, feedProviderPort: API_PORT + 1, previewPort: PREVIEW_PORT });
   const phoneBundler = await startPhoneBundler({ port: METRO_PORT });
 
   console.log('Building the preview…');
@@ -18,6 +18,7 @@ Spinney is running. Ctrl-C stops it.
   Preview           ${preview.url}
   API               ${api.url}
   Metro for phones  ${phoneBundler.url}
+  Gallery and news  ${api.feedProviderUrl ?? api.url}
 `);
 }
 

@@ -1,18 +1,26 @@
+import { startFakeFeedProvider } from '../fake-feed-provider/index.mjs';
 import { MEDIA_DIRECTORY } from './paths.mjs';
 import { startService } from './processes.mjs';
 
-export function startApiServer({ port, previewPort, databaseUrl, env }) {
-  return startService(['server/src/server.js'], {
-    port,
-    isQuiet: true,
-    env: {
-      PORT: port,
-      DATABASE_URL: databaseUrl,
-      MEDIA_DIRECTORY,
-      CORS_ORIGIN: `http://localhost:${previewPort},http://127.0.0.1:${previewPort}`,
-      ...env
-    }
-  });
+/** Starts the real server, with its gallery and news clients pointed at the fake feed provider. */
+export async function startApiServer({ port, feedProviderPort, previewPort, databaseUrl }) {
+  const feedProvider = await startFakeFeedProvider({ port: feedProviderPort });
+  const env = {
+    PORT: port,
+    DATABASE_URL: databaseUrl,
+    MEDIA_DIRECTORY,
+    CORS_ORIGIN: `http://localhost:${previewPort},http://127.0.0.1:${previewPort}`,
+    ...feedProvider.env
+  };
+
+  try {
+    const server = await startService(['server/src/server.js'], { port, env, isQuiet: true });
+
+    return { url: server.url, feedProviderUrl: feedProvider.url, stop: () => server.stop().then(feedProvider.stop) };
+  } catch (error) {
+    await feedProvider.stop();
+    throw error;
+  }
 }
 
 export function startPhoneBundler({ port }) {

@@ -18,7 +18,7 @@ export async function startTemporaryStack() {
     await prepareDatabase(databaseUrl);
 
     const previewPort = await getPort();
-    const apiServer = await startApiServer({ port: await getPort(), previewPort, databaseUrl });
+    const apiServer = await startApiServer({ port: await getPort(), feedProviderPort: 0, previewPort, databaseUrl });
     services.push(apiServer);
     const preview = await startPreview({ port: previewPort, apiUrl: apiServer.url });
     services.push(preview);

@@ -46,10 +46,12 @@ describe('the list', () => {
     expect(getScreen().getByRole('button', { name: /Whinlatter/ })).toHaveTextContent(/Den building/);
   });
 
-  it('shows UK times, the forest and its distance', async () => {
+  it('summarises an event with its forest, distance, UK times and price', async () => {
     await renderEvents({ events: [buildEvent({ startsAt: '2027-07-03T09:00:00Z', endsAt: '2027-07-03T11:00:00Z' })] });
 
-    expect(getScreen().getByText('10:00–12:00 · Whinlatter · 0.0 km')).toBeOnTheScreen();
+    expect(getScreen().getByRole('button', { name: /Den building/ })).toHaveTextContent(
+      /Whinlatter · 0\.0 km10:00–12:00 · Free$/
+    );
   });
 
   it('labels a cancelled event', async () => {

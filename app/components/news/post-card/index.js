@@ -13,6 +13,25 @@ import { useTheme } from 'hooks/useTheme';
 import createStyles from './styles';
 
 const MAX_TEXT_LINES = 8;
+const MAX_HEADLINE_LENGTH = 100;
+
+/** A short first paragraph of several is shown as a headline. */
+function PostText({ text }) {
+  const [firstParagraph, ...otherParagraphs] = text.split('\n\n');
+
+  if (otherParagraphs.length === 0 || firstParagraph.length > MAX_HEADLINE_LENGTH) {
+    return <Text numberOfLines={MAX_TEXT_LINES}>{text}</Text>;
+  }
+
+  return (
+    <>
+      <Text variant="row">{firstParagraph}</Text>
+      <Text color="textSecondary" numberOfLines={MAX_TEXT_LINES}>
+        {otherParagraphs.join('\n\n')}
+      </Text>
+    </>
+  );
+}
 
 export default function PostCard({ post, now }) {
   const styles = useStyles(createStyles);
@@ -24,7 +43,7 @@ export default function PostCard({ post, now }) {
     <Card role="link" style={styles.card} onPress={() => openUrl(post.link)}>
       {post.imageUrl && <RemoteImage uri={post.imageUrl} style={styles.image} />}
       <View style={styles.body}>
-        <Text numberOfLines={MAX_TEXT_LINES}>{post.text}</Text>
+        {post.text !== '' && <PostText text={post.text} />}
         <View style={styles.footer}>
           <Text variant="secondary" style={styles.date}>
             {formatDate(post.postedAt, now)}
