@@ -55,7 +55,7 @@ export default function TreeDetailScreen({ treeId }) {
       <TextCard background="primaryContainer" icon={Lightbulb} title={t('trees.factsTitle')} text={tree.facts} />
       <Section title={t('trees.featuresTitle')}>
         <Card>
-          <CardGrid maxColumnCount={2}>
+          <CardGrid maxColumnCount={2} largeTextColumnCount={1}>
             {getTreeFeatures(tree).map(feature => (
               <TreeFeature key={feature.trait} feature={feature} />
             ))}

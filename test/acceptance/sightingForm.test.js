@@ -147,7 +147,7 @@ describe('Back', () => {
 it('saves a corrected species', async () => {
   const app = await renderForm();
 
-  await selectOption('Tree: Yew', 'Alder');
+  await selectOption(/^Tree: Yew/, 'Alder');
 
   expect(await saveAndGetSightings(app)).toMatchObject([{ treeId: 'alder' }]);
 });

@@ -35,7 +35,7 @@ describe('the identifier, offline', () => {
   it('shows the feature that separates the results', async () => {
     await answerKey(YEW_ANSWERS);
 
-    expect(getScreen().getAllByText(/^(Red berries|Long cones|Little cones)$/)).toHaveLength(3);
+    expect(getScreen().getAllByText(/^(Red berries|Long cones|Cones as small as marbles)$/)).toHaveLength(3);
   });
 
   it('keeps the count after "Not sure"', async () => {
@@ -45,7 +45,7 @@ describe('the identifier, offline', () => {
   });
 
   it('shows the no-match state when an answer leaves no candidate', async () => {
-    await answerKey(['Broad, flat leaves', 'Rows of leaflets', 'A few sharp points']);
+    await answerKey(['Broad, flat leaves', 'Rows of leaflets', 'Spikes or points']);
 
     expect(getScreen().getByText('No match — go back a step')).toBeOnTheScreen();
   });

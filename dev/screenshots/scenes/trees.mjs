@@ -52,7 +52,7 @@ const keyScenes = Object.entries({
   buds: ['No leaves on the tree', 'Taking turns'],
   results: ['Broad, flat leaves', 'Fan of leaflets'],
   'many-results': [...OVAL_LEAF_ANSWERS, 'Not sure'],
-  'no-match': ['Broad, flat leaves', 'Rows of leaflets', 'A few sharp points']
+  'no-match': ['Broad, flat leaves', 'Rows of leaflets', 'Spikes or points']
 }).map(([name, labels]) => ({ name: `trees-key-${name}`, run: app => answerKey(app, labels) }));
 
 export default [

@@ -11,7 +11,7 @@ export default theme =>
       borderRadius: theme.radii.card,
       borderWidth: 1,
       color: theme.colors.text,
-      height: 136,
+      height: 160,
       padding: theme.spacing.md,
       paddingTop: theme.spacing.md,
       verticalAlign: 'top'

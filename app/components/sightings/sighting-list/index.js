@@ -13,7 +13,7 @@ import AchievementSummary from 'components/sightings/achievement-summary';
 import CollectionProgress from 'components/sightings/collection-progress';
 import SightingCard from 'components/sightings/sighting-card';
 import SightingConfirmation from 'components/sightings/sighting-confirmation';
-import CardList from 'components/trees/card-list';
+import SectionCardList from 'components/trees/section-card-list';
 import { formatShareMessage } from 'helpers/sightings';
 import { useForests } from 'hooks/useForests';
 import { usePlatform } from 'hooks/usePlatform';
@@ -81,7 +81,7 @@ export default function SightingList() {
 
   // The key resets the scroll offset, so that the confirmation of a new sighting is visible.
   return (
-    <CardList
+    <SectionCardList
       key={addedSightingId}
       data={sightings}
       renderItem={({ item }) => <SightingCard sighting={item} forestName={forestNamesById.get(item.forestId)} />}

@@ -9,11 +9,11 @@ import createStyles from './styles';
 
 const LARGE_FONT_SCALE = 1.2;
 
-/** Lays `children` out in equal columns. Large text gets one column fewer, so that no word is split. */
-export default function CardGrid({ maxColumnCount, children }) {
+/** Lays `children` out in equal columns. Large text needs fewer columns, so that no word is split. */
+export default function CardGrid({ maxColumnCount, largeTextColumnCount = 2, children }) {
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
-  const columnCount = fontScale > LARGE_FONT_SCALE ? maxColumnCount - 1 : maxColumnCount;
+  const columnCount = fontScale > LARGE_FONT_SCALE ? largeTextColumnCount : maxColumnCount;
 
   return (
     <View style={styles.grid}>

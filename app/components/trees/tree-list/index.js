@@ -6,7 +6,7 @@ import Button from 'components/common/button';
 import EmptyState from 'components/common/empty-state';
 import SearchField from 'components/common/search-field';
 import Text from 'components/common/text';
-import CardList from 'components/trees/card-list';
+import SectionCardList from 'components/trees/section-card-list';
 import TreeRow from 'components/trees/tree-row';
 import { findTreesByName } from 'helpers/treeCatalog';
 import { useStyles } from 'hooks/useStyles';
@@ -43,7 +43,7 @@ export default function TreeList() {
         onChangeText={setSearchText}
       />
       {/* The key resets the scroll offset for each search. */}
-      <CardList
+      <SectionCardList
         key={searchText}
         data={trees}
         renderItem={renderTree}
