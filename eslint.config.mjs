@@ -57,7 +57,7 @@ export default [
     }
   },
   {
-    files: ['**/*.mjs', '**/*.config.js', 'server/**/*.js'],
+    files: ['**/*.{cjs,mjs}', '**/*.config.js', 'server/**/*.js'],
     languageOptions: { globals: globals.node }
   },
   {

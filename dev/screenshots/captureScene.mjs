@@ -30,7 +30,8 @@ async function findAccessibilityProblems(page) {
  * state from a fresh install, and optionally the `query`, `position` and `prepare` of openApp.
  */
 export async function captureScene({ browser, previewUrl, scene, variant, outputPath }) {
-  const app = await openApp(browser, previewUrl, { ...scene, ...variant });
+  const query = { ...scene.query, fontScale: variant.hasLargeText ? 2 : 1 };
+  const app = await openApp(browser, previewUrl, { ...scene, ...variant, query });
   const problems = [];
 
   try {

@@ -1,24 +1,13 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { it } from 'node:test';
 
-import { launchBrowser } from '../../dev/browser/launchBrowser.mjs';
 import { openApp } from '../../dev/browser/openApp.mjs';
-import { startTemporaryStack } from '../../dev/stack/temporaryStack.mjs';
+import { setUpStack } from './setUpStack.mjs';
 
-let browser;
-let stack;
+const environment = setUpStack();
 
-before(async () => {
-  browser = await launchBrowser();
-  stack = await startTemporaryStack();
-});
-
-after(async () => {
-  await browser?.close();
-  await stack?.stop();
-});
-
-test('a forest found by town and starred gives directions after the server stops', async () => {
+it('gives directions to a forest found by town and starred, after the server stops', async () => {
+  const { browser, stack } = environment;
   const app = await openApp(browser, stack.previewUrl, { query: { location: 'denied' } });
   await app.screen.getByRole('searchbox').fill('keswick');
   await app.pressButton(/^Keswick/);
