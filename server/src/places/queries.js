@@ -1,16 +1,19 @@
+import { buildAllWordsQuery, buildAnyWordQuery } from './searchKey.js';
+
 const MAX_RESULT_COUNT = 10;
 
 // Enough for two swapped letters. Shared trigrams alone would offer Cardington for Cardiff.
 const MAX_EDIT_DISTANCE = 2;
 
+const SETTLEMENT_COLUMNS = `name, county, lat, lng, 'settlement' AS kind`;
 const DISTRICT_COLUMNS = `outcode AS name, town AS county, lat, lng, 'district' AS kind, false AS "isFuzzyMatch"`;
 
 /**
  * Returns exact names, then names that start with searchKey or have it as whole words ("hull"), then other matches.
  */
-export async function selectSettlements(pool, searchKey, textQuery) {
+export async function selectSettlements(pool, searchKey) {
   const { rows } = await pool.query(
-    `SELECT name, county, lat, lng, 'settlement' AS kind, false AS "isFuzzyMatch"
+    `SELECT ${SETTLEMENT_COLUMNS}, false AS "isFuzzyMatch"
      FROM settlements
      WHERE search_vector @@ $2::tsquery
      ORDER BY
@@ -18,7 +21,7 @@ export async function selectSettlements(pool, searchKey, textQuery) {
        starts_with(name_key, $1) OR strpos(' ' || name_key || ' ', ' ' || $1 || ' ') > 0 DESC,
        population DESC, name, id
      LIMIT ${MAX_RESULT_COUNT}`,
-    [searchKey, textQuery]
+    [searchKey, buildAllWordsQuery(searchKey)]
   );
 
   return rows;
@@ -29,7 +32,7 @@ export async function selectSettlements(pool, searchKey, textQuery) {
  */
 export async function selectSimilarSettlements(pool, searchKey) {
   const { rows } = await pool.query(
-    `SELECT name, county, lat, lng, 'settlement' AS kind, true AS "isFuzzyMatch"
+    `SELECT ${SETTLEMENT_COLUMNS}, true AS "isFuzzyMatch"
      FROM find_similar_settlements($1),
        array_to_string((string_to_array(name_key, ' '))[1:$2], ' ') AS leading_words,
        LEAST(levenshtein(name_key, $1), levenshtein(leading_words, $1)) AS edit_distance
@@ -37,6 +40,22 @@ export async function selectSimilarSettlements(pool, searchKey) {
      ORDER BY edit_distance, population DESC, name, id
      LIMIT ${MAX_RESULT_COUNT}`,
     [searchKey, searchKey.split(' ').length]
+  );
+
+  return rows;
+}
+
+/**
+ * Returns settlements whose whole name is some of the words of searchKey ("reading berkshire", "central london").
+ */
+export async function selectSettlementsInText(pool, searchKey) {
+  const { rows } = await pool.query(
+    `SELECT ${SETTLEMENT_COLUMNS}, true AS "isFuzzyMatch"
+     FROM settlements, strpos(' ' || $1 || ' ', ' ' || name_key || ' ') AS name_position
+     WHERE search_vector @@ $2::tsquery AND name_position > 0
+     ORDER BY name_position, length(name_key) DESC, population DESC, id
+     LIMIT ${MAX_RESULT_COUNT}`,
+    [searchKey, buildAnyWordQuery(searchKey)]
   );
 
   return rows;

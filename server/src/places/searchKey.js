@@ -39,7 +39,7 @@ function buildPrefixTerm(prefix, weight) {
  * Builds a PostgreSQL tsquery in which the last word may be unfinished. The first word must be in the name (weight A);
  * the others may also be in the county, as in "richmond yorkshire".
  */
-export function buildTextQuery(searchKey) {
+export function buildAllWordsQuery(searchKey) {
   const [firstWord, ...otherWords] = searchKey.split(' ');
 
   if (otherWords.length === 0) {
@@ -47,4 +47,13 @@ export function buildTextQuery(searchKey) {
   }
 
   return [`${firstWord}:A`, ...otherWords.slice(0, -1), buildPrefixTerm(otherWords.at(-1), '')].join(' & ');
+}
+
+/**
+ * Builds a PostgreSQL tsquery for names that have any word of searchKey.
+ */
+export function buildAnyWordQuery(searchKey) {
+  const nameTerms = searchKey.split(' ').map(word => `${word}:A`);
+
+  return nameTerms.join(' | ');
 }

@@ -6,13 +6,14 @@ import {
   selectDistrictsByPrefix,
   selectPostcode,
   selectSettlements,
+  selectSettlementsInText,
   selectSimilarSettlements
 } from './queries.js';
-import { buildTextQuery, getSearchKey } from './searchKey.js';
+import { getSearchKey } from './searchKey.js';
 
 const MIN_KEY_LENGTH = 2;
 const COUNTRY_SUFFIX_PATTERN = /( (england|uk|united kingdom))+$/;
-const UNFINISHED_POSTCODE_PATTERN = /^(?<outcode>[A-Z]{1,2}\d[A-Z\d]?)(?<incodePrefix> ?\d[A-Z]?)?$/;
+const UNFINISHED_POSTCODE_PATTERN = /(?:^| )(?<outcode>[A-Z]{1,2}\d[A-Z\d]?)(?<incodePrefix> ?\d[A-Z]?)?$/;
 
 async function searchFullPostcode(pool, { postcode, outcode, district }) {
   const exactMatches = await selectPostcode(pool, postcode);
@@ -42,6 +43,18 @@ async function searchPostcodes(pool, text) {
   return postcode ? searchFullPostcode(pool, parsePostcode(postcode)) : [];
 }
 
+async function searchSettlements(pool, searchKey) {
+  for (const selectMatches of [selectSettlements, selectSimilarSettlements, selectSettlementsInText]) {
+    const settlements = await selectMatches(pool, searchKey);
+
+    if (settlements.length > 0) {
+      return settlements;
+    }
+  }
+
+  return [];
+}
+
 /**
  * Returns the places in England that best match what a visitor typed.
  */
@@ -57,7 +70,5 @@ export async function searchPlaces(pool, searchText) {
     return searchPostcodes(pool, searchKey.toUpperCase());
   }
 
-  const settlements = await selectSettlements(pool, searchKey, buildTextQuery(searchKey));
-
-  return settlements.length > 0 ? settlements : selectSimilarSettlements(pool, searchKey);
+  return searchSettlements(pool, searchKey);
 }

@@ -47,7 +47,11 @@ describe('GET /places with a town', () => {
     ['Poole', 'Poole'],
     ['keswik', 'Keswick', true],
     ['newcastel', 'Newcastle upon Tyne', true],
-    ['miltonkeynes', 'Milton Keynes', true]
+    ['miltonkeynes', 'Milton Keynes', true],
+    ['milton keyns', 'Milton Keynes', true],
+    ['Reading, Berkshire', 'Reading', true],
+    ['Milton Keynes, Bucks', 'Milton Keynes', true],
+    ['central London', 'London', true]
   ]) {
     it(`puts ${name} first for "${searchText}"${isFuzzyMatch ? ', as a fuzzy match' : ''}`, async () => {
       const [place] = await searchPlaces(searchText);
@@ -116,7 +120,7 @@ describe('GET /places with a postcode', () => {
     assert.deepEqual(await searchNames('W1C 1AP'), ['W1']);
   });
 
-  for (const searchText of ['CA10', 'ca10 1', 'CA10 1A', 'ca101a']) {
+  for (const searchText of ['CA10', 'ca10 1', 'CA10 1A', 'ca101a', 'Penrith CA10']) {
     it(`returns the district for the unfinished "${searchText}"`, async () => {
       assert.deepEqual(await searchNames(searchText), ['CA10']);
     });
