@@ -70,13 +70,13 @@ paths:
         - name: from
           in: query
           allowReserved: true
-          description: Matches events that end at or after this instant.
-          schema: { $ref: '#/components/schemas/Instant' }
+          description: Matches events that end after this time, or after the start of this date.
+          schema: { $ref: '#/components/schemas/DateOrDateTime' }
         - name: to
           in: query
           allowReserved: true
-          description: Matches events that start before this instant. It must not be before `from`.
-          schema: { $ref: '#/components/schemas/Instant' }
+          description: Matches events that start before this time, or before the end of this date.
+          schema: { $ref: '#/components/schemas/DateOrDateTime' }
         - name: category
           in: query
           schema: { $ref: '#/components/schemas/EventCategory' }
@@ -295,6 +295,10 @@ components:
       type: string
       pattern: '^[A-Za-z0-9][A-Za-z0-9_-]{0,99}$'
     Instant: { type: string, format: date-time }
+    DateOrDateTime:
+      description: '`2027-03-06`, `2027-03-06T09:00` or `2027-03-06T09:00:00Z`. Without an offset it is UK local time.'
+      type: string
+      pattern: '^\d{4}-\d\d-\d\d(T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+ -]\d\d:?\d\d)?)?$'
     Latitude: { type: number, minimum: -90, maximum: 90 }
     Longitude: { type: number, minimum: -180, maximum: 180 }
     EventCategory: { type: string, enum: [family, walk, run, cycling, music, nature, other] }

@@ -18,7 +18,7 @@ export function listEvents(query) {
 
   return readFixture('events')
     .filter(event => Date.parse(event.endsAt) >= Date.now())
-    .filter(event => !from || Date.parse(event.endsAt) >= Date.parse(from))
+    .filter(event => !from || Date.parse(event.endsAt) > Date.parse(from))
     .filter(event => !to || Date.parse(event.startsAt) < Date.parse(to))
     .filter(event => !forestId || event.forestId === forestId)
     .filter(event => !category || event.category === category)

@@ -3,6 +3,7 @@ import dotenv from 'dotenv';
 import { z } from 'zod';
 
 export const SERVER_DIRECTORY = path.resolve(import.meta.dirname, '..');
+export const UK_TIME_ZONE = 'Europe/London';
 
 const httpUrl = z.url({ protocol: /^https?$/, error: 'expected an http(s) URL' });
 

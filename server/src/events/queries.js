@@ -18,7 +18,8 @@ export async function selectEvents(pool, { now, from, to, forestId, category, ar
     `SELECT ${EVENT_COLUMNS}
      FROM events AS event
      JOIN forests AS forest ON forest.id = event.forest_id
-     WHERE event.ends_at >= GREATEST($1::timestamptz, $2::timestamptz)
+     WHERE event.ends_at >= $1
+       AND ($2::timestamptz IS NULL OR event.ends_at > $2)
        AND ($3::timestamptz IS NULL OR event.starts_at < $3)
        AND ($4::text IS NULL OR event.forest_id = $4)
        AND ($5::text IS NULL OR event.category = $5)

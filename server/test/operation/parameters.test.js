@@ -30,7 +30,7 @@ const instant = fc.oneof(
   fc
     .date({ min: new Date('0000-01-01'), max: new Date('9999-12-31'), noInvalidDate: true })
     .map(date => date.toISOString()),
-  fc.constantFrom('2027-06-30T23:59:60Z', '2027-02-30T10:00:00Z', '2027-03-01 10:00:00+01', '0000-01-01T00:00:00+23:59')
+  fc.constantFrom('2027-06-30T23:59:60Z', '2027-02-30T10:00:00Z', '2027-03-01', '0000-01-01T00:00:00+23:59')
 );
 
 const PLAUSIBLE_VALUES = {

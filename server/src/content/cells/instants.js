@@ -1,10 +1,10 @@
 import { tzOffset } from '@date-fns/tz';
 
+import { UK_TIME_ZONE } from '../../config.js';
 import { InputError } from '../problems.js';
 import { parseDate } from './dates.js';
 import { parseTimeSeconds, SECONDS_PER_DAY } from './times.js';
 
-const UK_TIME_ZONE = 'Europe/London';
 const MS_PER_MINUTE = 60_000;
 const GMT_OFFSET_MINUTES = 0;
 const BST_OFFSET_MINUTES = 60;
