@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
-import { writeProjectFile } from './output.mjs';
+import { writeScaledImages } from './output.mjs';
 
 const LUCIDE_NAME_BY_TAB = {
   nearby: 'compass',
@@ -10,7 +10,6 @@ const LUCIDE_NAME_BY_TAB = {
   trees: 'leaf',
   favourites: 'star'
 };
-const FILE_SUFFIX_BY_SCALE = { 1: '', 2: '@2x', 3: '@3x' };
 const ICON_SIZE_PT = 24;
 
 /**
@@ -20,11 +19,11 @@ export async function writeTabIcons() {
   for (const [tab, lucideName] of Object.entries(LUCIDE_NAME_BY_TAB)) {
     const svgPath = fileURLToPath(import.meta.resolve(`lucide-static/icons/${lucideName}.svg`));
 
-    for (const [scale, suffix] of Object.entries(FILE_SUFFIX_BY_SCALE)) {
-      const sizePx = ICON_SIZE_PT * Number(scale);
-      const png = await sharp(svgPath).resize(sizePx).png().toBuffer();
-
-      await writeProjectFile(`app/assets/icons/tab-${tab}${suffix}.png`, png);
-    }
+    await writeScaledImages(`app/assets/icons/tab-${tab}`, scale =>
+      sharp(svgPath)
+        .resize(ICON_SIZE_PT * scale)
+        .png()
+        .toBuffer()
+    );
   }
 }
