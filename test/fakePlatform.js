@@ -11,6 +11,8 @@ import { createFakeNetwork } from '../dev/platform/network';
 import { createFakeStorage } from '../dev/platform/storage';
 import { WHINLATTER_CAR_PARK } from './factories';
 import { API_URL } from './fakeApi';
+import { FAKE_MAP_COMPONENTS } from './fakeMap';
+import { createFakeTileSource } from './fakeTileSource';
 
 /** A test selects a date with `fireEvent(picker, 'change', date)`. */
 function FakeDatePicker(props) {
@@ -30,13 +32,14 @@ export function createFakePlatform({ position = WHINLATTER_CAR_PARK, permission,
     location: createFakeLocation({ position, permission }),
     fileSystem,
     fileTransfer: createFakeFileTransfer({ fileSystem }),
+    tileSource: createFakeTileSource(fileSystem),
     calendar: createFakeCalendar(),
     dialogs: createFakeDialogs(),
     sharing: { shareText: jest.fn().mockResolvedValue() },
     links: { openUrl: jest.fn().mockResolvedValue(), openSettings: jest.fn().mockResolvedValue() },
     vibration: { vibrate: jest.fn() },
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
-    components: { Image: createFakeImage(), DatePicker: FakeDatePicker },
+    components: { Image: createFakeImage(), DatePicker: FakeDatePicker, ...FAKE_MAP_COMPONENTS },
     ...overrides
   };
 }

@@ -8,9 +8,11 @@ import { fileSystem } from './fileSystem';
 import { fileTransfer } from './fileTransfer';
 import { Image } from './image';
 import { location } from './location';
+import { MapMarker, MapOverlay, MapTiles, MapView } from './mapView';
 import { createNetwork } from './network';
 import { cacheStorage, userStorage } from './storage';
 import { dialogs, links, sharing, vibration } from './system';
+import { createTileSource } from './tileSource';
 
 /**
  * Returns everything that exists only on a phone, in the shape that startApp expects.
@@ -25,12 +27,13 @@ export function createNativePlatform() {
     location,
     fileSystem,
     fileTransfer,
+    tileSource: createTileSource(),
     calendar,
     dialogs,
     sharing,
     links,
     vibration,
     keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
-    components: { Image, DatePicker }
+    components: { Image, DatePicker, MapView, MapTiles, MapOverlay, MapMarker }
   };
 }

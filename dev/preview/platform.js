@@ -10,6 +10,7 @@ import { createFakeFileSystem } from '../platform/fileSystem';
 import { createUriResolver, loadPersistentFiles } from '../platform/fileSystemBrowser';
 import { createFakeFileTransfer } from '../platform/fileTransfer';
 import { createFakeImage } from '../platform/image';
+import { createFakeMapComponents } from '../platform/mapView';
 import { createFakeNetwork } from '../platform/network';
 import { PreviewDatePicker } from './datePicker';
 import { createPreviewLocation } from './location';
@@ -29,6 +30,7 @@ function createBrowserNetwork() {
 export async function createPreviewPlatform({ apiUrl, location = null, freeMb = DEFAULT_FREE_MB, map }) {
   const dialogs = createFakeDialogs();
   const fileSystem = createFakeFileSystem({ files: await loadPersistentFiles(), freeBytes: freeMb * BYTES_PER_MB });
+  const resolveUri = createUriResolver(fileSystem);
 
   return {
     config: { apiUrl, appVersion: version, isMapAvailable: map !== 'unavailable' },
@@ -39,6 +41,7 @@ export async function createPreviewPlatform({ apiUrl, location = null, freeMb = 
     location: await createPreviewLocation(location),
     fileSystem,
     fileTransfer: createFakeFileTransfer({ fileSystem }),
+    tileSource: { directory: '/tiles' },
     calendar: createFakeCalendar(),
     dialogs,
     sharing: { shareText: async ({ message }) => dialogs.showAlert('A phone opens its share sheet', message) },
@@ -48,6 +51,10 @@ export async function createPreviewPlatform({ apiUrl, location = null, freeMb = 
     },
     vibration: { vibrate: noop },
     keepAwake: { activate: noop, deactivate: noop },
-    components: { Image: createFakeImage(createUriResolver(fileSystem)), DatePicker: PreviewDatePicker }
+    components: {
+      Image: createFakeImage(resolveUri),
+      DatePicker: PreviewDatePicker,
+      ...createFakeMapComponents(resolveUri)
+    }
   };
 }
