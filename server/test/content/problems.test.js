@@ -93,6 +93,7 @@ describe('record validation', () => {
 describe('opening rule validation', () => {
   for (const [description, expectedPattern, ...rules] of [
     ['closing before opening', /closes "5:00" is before opens "9:00"/, 'Mon,9:00,5:00'],
+    ['closing before dawn', /closes "5:00" can be before dawn/, 'Mon,dawn,5:00'],
     ['an open rule without a closing time', /closes is blank/, 'Mon,9:00,'],
     ['a closed rule with a time', /opens "9:00" must be blank/, 'Mon,9:00,,,,,yes'],
     ['a yearly rule without dates', /needs both valid_from and valid_to/, 'Mon,9am,5pm,,,yes'],

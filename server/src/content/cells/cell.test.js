@@ -93,6 +93,9 @@ describe('date cells', () => {
     '25.12.2027': '2027-12-25',
     '1st Sept 2027': '2027-09-01',
     'December 25, 2027': '2027-12-25',
+    '25/12/27': '2027-12-25',
+    '25-Dec-27': '2027-12-25',
+    'Saturday, 25 December 2027': '2027-12-25',
     '29/02/2028': '2028-02-29'
   });
 
@@ -100,13 +103,16 @@ describe('date cells', () => {
     '12/25/2027': /month first/,
     46746: /serial number/,
     '29/02/2027': /not a calendar date/,
-    '25/12/27': /a year from 2000/
+    '12/25/27': /month first/,
+    '25 Dec': /a year from 2000/,
+    'Sun 25/12/2027': /falls on a Saturday/
   });
 });
 
 describe('opening time cells', () => {
   testParsing(opensCell, { '9:00': '09:00', '9:00:00 AM': '09:00', Sunrise: 'dawn', '12am': '00:00', noon: '12:00' });
   testParsing(closesCell, { '5pm': '17:00', '5.30 p.m.': '17:30', '24:00:00': '24:00', '0:00': '24:00', Dusk: 'dusk' });
+  testParsing(closesCell, { '17.30': '17:30', '12 noon': '12:00' });
 
   testRefusal(closesCell, { 5: /time such as/, 0.25: /time such as/, '24:01': /time such as/, '13pm': /time such as/ });
 });
@@ -117,16 +123,31 @@ describe('day cells', () => {
     'Fri–Mon': [1, 5, 6, 0],
     'Monday to Wednesday': [1, 2, 3],
     'Tues & Thurs': [2, 4],
-    Weekends: [6, 0]
+    'Mon., Wed., and Fri.': [1, 3, 5],
+    'Sat/Sun': [6, 0],
+    'Mo - We Fr': [1, 2, 3, 5],
+    Everyday: [1, 2, 3, 4, 5, 6, 0],
+    Weekend: [6, 0]
   });
 
-  testRefusal(daysCell, { S: /not a day/, 'Mon-Wed-Fri': /not a day/, 'Bank holidays': /not a day/ });
+  testRefusal(daysCell, {
+    S: /not a day/,
+    'Mon-Wed-Fri': /not a day/,
+    'Bank holidays': /not a day/,
+    'Daily except Mon': /not a day/,
+    '|': /not a day/
+  });
 });
 
 describe('instant cells', () => {
   testParsing(startInstantCell, {
     '2027-01-12 10:00': '2027-01-12T10:00:00+00:00',
     '01/07/2027 5pm': '2027-07-01T16:00:00+00:00',
+    '1 Jul 27 at 9.30am': '2027-07-01T08:30:00+00:00',
+    'Thu 01/07/2027 17.30': '2027-07-01T16:30:00+00:00',
+    'Thursday 1st July 2027, 5 pm': '2027-07-01T16:00:00+00:00',
+    'July 1, 2027 5 pm': '2027-07-01T16:00:00+00:00',
+    'Thursday, July 1, 2027 5 pm': '2027-07-01T16:00:00+00:00',
     '2027-07-01T10:00:00.000Z': '2027-07-01T10:00:00+00:00',
     '2027-07-01T10:00-04:00': '2027-07-01T14:00:00+00:00',
     '2027-10-31 01:30 BST': '2027-10-31T00:30:00+00:00',
@@ -139,6 +160,7 @@ describe('instant cells', () => {
     '2027-03-28 01:30': /clocks go forward/,
     '2027-10-31 01:30': /clocks go back/,
     '2027-07-01 10:00-12:00': /range of times/,
+    '1 Jul 10:00': /a year from 2000/,
     '7/14/2027 10:00': /month first/
   });
 

@@ -9,8 +9,10 @@ const MS_PER_MINUTE = 60_000;
 const GMT_OFFSET_MINUTES = 0;
 const BST_OFFSET_MINUTES = 60;
 
-// A date of three parts, then an optional time, then an optional offset.
-const INSTANT_PATTERN = /^(\w+\W+\w+\W+\d+)(?:(?:T|,? )(.+?) ?(Z|UTC|GMT|BST|[+-](?:0\d|1[0-4])(?::?[0-5]\d)?)?)?$/i;
+// A date of three parts after an optional weekday, then an optional time.
+const DATE_AND_TIME_PATTERN =
+  /^((?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? )?\w+[ /.,-]+\w+[ /.,-]+\d+)(?:(?:T|,? at |,? )(.+))?$/i;
+const TIME_AND_OFFSET_PATTERN = /^(.*?) ?(Z|UTC|GMT|BST|[+-](?:0\d|1[0-4])(?::?[0-5]\d)?)?$/i;
 
 /** Returns the UTC offsets at which UK clocks show a wall time: none when it is skipped, two when it repeats. */
 function findUkOffsets(wallTimeMs) {
@@ -44,7 +46,8 @@ function parseOffsetMinutes(offsetText) {
 }
 
 function parseInstant(text, defaultTimeSeconds) {
-  const [, dateText = text, timeText, offsetText] = INSTANT_PATTERN.exec(text.replace(/\s+/g, ' ')) ?? [];
+  const [, dateText = text, timeAndOffset = ''] = DATE_AND_TIME_PATTERN.exec(text.replace(/\s+/g, ' ')) ?? [];
+  const [, timeText, offsetText] = TIME_AND_OFFSET_PATTERN.exec(timeAndOffset);
   const date = parseDate(dateText);
 
   // "10:00-12:00" is a valid time and offset, but outside ISO 8601 notation an editor means a range.

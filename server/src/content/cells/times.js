@@ -6,16 +6,17 @@ export const SECONDS_PER_DAY = 86_400;
 const TIME_PATTERN = /^(\d{1,2})(?:[:.]([0-5]\d))?(?::([0-5]\d)(?:\.\d+)?)? ?(?:([ap])\.?m\.?)?$/;
 const NAMED_TIMES = new Map([
   ['noon', '12:00'],
+  ['12 noon', '12:00'],
   ['midday', '12:00']
 ]);
 
-/** Returns a time such as "9:00", "17:30:00" or "5.30pm" as seconds after midnight. */
+/** Returns a time such as "9:00", "17.30", "17:30:00" or "5.30pm" as seconds after midnight. */
 export function parseTimeSeconds(text) {
   const timeText = NAMED_TIMES.get(text.toLowerCase()) ?? text.toLowerCase();
   const [match, hours, minutes = 0, seconds = 0, meridiem] = TIME_PATTERN.exec(timeText) ?? [];
 
   // A bare "5" could be 05:00 or 17:00, and "0.25" is a spreadsheet's fraction of a day.
-  const isComplete = meridiem ? hours >= 1 && hours <= 12 : /^\d+:/.test(timeText);
+  const isComplete = meridiem ? hours >= 1 && hours <= 12 : /[:.]/.test(timeText) && !timeText.startsWith('0.');
   const hourOfDay = meridiem ? (hours % 12) + (meridiem === 'p' ? 12 : 0) : Number(hours);
   const timeSeconds = (hourOfDay * 60 + Number(minutes)) * 60 + Number(seconds);
 

@@ -13,6 +13,9 @@ const TIME_COLUMNS = ['opens', 'closes'];
 const DATE_COLUMNS = ['valid_from', 'valid_to'];
 const SCHEDULE_COLUMNS = [...DATE_COLUMNS, 'repeats_yearly', ...TIME_COLUMNS, 'closed'];
 
+// The sun rises before this time all year in England.
+const LATEST_DAWN = '09:00';
+
 function checkTimes(row, errors) {
   const { opens, closes, closed } = row.values;
 
@@ -25,6 +28,9 @@ function checkTimes(row, errors) {
     }
   }
 
+  if (opens === 'dawn' && closes !== 'dusk' && closes < LATEST_DAWN) {
+    errors.add(row, `${describeCell(row, 'closes')} can be before dawn; write an afternoon time as 17:00 or 5pm`);
+  }
   if (opens !== 'dawn' && closes !== 'dusk') {
     checkTimeOrder(row, TIME_COLUMNS, errors);
   }
