@@ -24,7 +24,7 @@ function buildSheetArbitrary(spellingsByColumn) {
     fc.tuple(fc.constantFrom(name, name.toUpperCase(), ` ${name.replaceAll('_', ' ')} `), fc.constantFrom(...spellings))
   );
   const shuffledColumns = fc.tuple(...columns).chain(pairs => fc.shuffledSubarray(pairs, { minLength: pairs.length }));
-  const titleRows = fc.subarray([['Forests; hours, 2027'], ['', '']]);
+  const titleRows = fc.subarray([['sep=;'], ['Forests; hours, 2027'], ['', '']]);
   const blankRows = fc.subarray([[''], ['', '', '']]);
 
   return fc.tuple(shuffledColumns, titleRows, blankRows, dialect).map(([pairs, titles, blanks, options]) => {
@@ -70,6 +70,17 @@ describe('a spreadsheet file', () => {
       }),
       { seed: 2, numRuns: 60 }
     );
+  });
+
+  it('may name its columns in camel case or with a unit in brackets', async () => {
+    await store.importFiles({
+      'forests.csv': FORESTS_CSV,
+      'trails.csv': ['ID,forestId,Name,Grade,Length (km)', 'beck,dalby,Beck,easy,3']
+    });
+
+    assert.deepEqual(await store.selectRows('SELECT forest_id, length_km FROM trails'), [
+      { forest_id: 'dalby', length_km: 3 }
+    ]);
   });
 
   it('is found whatever the letter case of its name', async () => {

@@ -14,11 +14,19 @@ export function normaliseKeyword(text) {
     .replace(/[\s_-]+/g, '_');
 }
 
+/** Returns the keyword with the same letters and digits as `text`, so that "Length (km)" finds "length_km". */
+export function findKeyword(text, keywords) {
+  const removeSeparators = keyword => keyword.replace(/[_().]/g, '');
+  const letters = removeSeparators(normaliseKeyword(text));
+
+  return keywords.find(keyword => removeSeparators(keyword) === letters);
+}
+
 export function createChoiceCell(choices) {
   return {
     parse(text) {
-      const keyword = normaliseKeyword(text);
-      if (!choices.includes(keyword)) {
+      const keyword = findKeyword(text, choices);
+      if (!keyword) {
         throw new InputError(`is not one of ${choices.join(', ')}`);
       }
 

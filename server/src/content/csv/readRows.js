@@ -1,7 +1,7 @@
 import { basename } from 'node:path';
 
 import { parseCell } from '../cells/cell.js';
-import { normaliseKeyword } from '../cells/keywords.js';
+import { findKeyword } from '../cells/keywords.js';
 import { describeCell, getInputErrorMessage, InputError, quoteText } from '../problems.js';
 import { readSheet } from './readSheet.js';
 
@@ -43,7 +43,7 @@ function checkHeader({ header, headerNames, fileName }, table, errors) {
 function parseRow({ rowNumber, cells }, { headerNames, fileName, decimalSeparator }, table, errors) {
   const row = { fileName, rowNumber, cells: {}, values: {} };
 
-  const unnamedCell = cells.find((cell, index) => cell && !headerNames[index]);
+  const unnamedCell = cells.find((cell, index) => cell.trim() && !headerNames[index]);
   if (unnamedCell) {
     errors.add(
       row,
@@ -76,10 +76,12 @@ function parseRow({ rowNumber, cells }, { headerNames, fileName, decimalSeparato
  */
 export async function readRows(path, table, errors) {
   const fileName = basename(path);
+  const columnNames = Object.keys(table.columns);
 
   try {
-    const sheet = await readSheet(path, Object.keys(table.columns));
-    const namedSheet = { ...sheet, fileName, headerNames: sheet.header.cells.map(normaliseKeyword) };
+    const sheet = await readSheet(path, columnNames);
+    const headerNames = sheet.header.cells.map(cell => findKeyword(cell, columnNames) ?? cell.trim());
+    const namedSheet = { ...sheet, fileName, headerNames };
 
     checkTitleRows(namedSheet, errors);
     checkHeader(namedSheet, table, errors);

@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { CsvError, parse } from 'csv-parse/sync';
 
-import { normaliseKeyword } from '../cells/keywords.js';
+import { findKeyword } from '../cells/keywords.js';
 import { formatMegabytes, MAX_CSV_BYTES, MAX_CSV_ROW_COUNT } from '../limits.js';
 import { InputError } from '../problems.js';
 
@@ -41,7 +41,7 @@ function parseRows(text, options) {
 }
 
 function isHeader(cells, columnNames) {
-  return cells.filter(cell => columnNames.includes(normaliseKeyword(cell))).length >= MIN_HEADER_MATCH_COUNT;
+  return cells.filter(cell => findKeyword(cell, columnNames)).length >= MIN_HEADER_MATCH_COUNT;
 }
 
 // The header decides the delimiter, because a title row or decimal commas mislead a count of characters.
