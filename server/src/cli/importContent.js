@@ -47,6 +47,10 @@ function printChange({ table, addedKeys, changedKeys, changedColumnsByKey, remov
   }
 }
 
+function printWarnings(warnings) {
+  warnings.forEach(warning => console.error(`Warning: ${warning}`));
+}
+
 await runCommand(async ({ config, pool }) => {
   const options = { ...parseArguments(), mediaDirectory: config.mediaDirectory, onProgress: createProgressPrinter() };
 
@@ -54,10 +58,11 @@ await runCommand(async ({ config, pool }) => {
     const { changes, warnings } = await importContent({ pool, ...options });
 
     changes.forEach(change => printChange(change, options.isDryRun));
-    warnings.forEach(warning => console.error(`Warning: ${warning}`));
+    printWarnings(warnings);
     console.log(options.isDryRun ? 'This was a dry run. Nothing was published.' : 'The import is complete.');
   } catch (error) {
     if (error instanceof ContentError) {
+      printWarnings(error.warnings);
       error.message += `\nProblems found: ${error.problems.length}. Nothing was published.`;
     }
 

@@ -1,8 +1,9 @@
 import { distance } from '@turf/distance';
 
+import { checkReferences } from './checkReferences.js';
 import { groupBy } from './collections.js';
 import { formatMegabytes, MAX_FOREST_DOWNLOAD_BYTES } from './limits.js';
-import { describeCell, quoteText } from './problems.js';
+import { describeCell } from './problems.js';
 import { listRecords } from './records.js';
 import { TABLES } from './tables/index.js';
 import { trailsTable } from './tables/trails.js';
@@ -27,43 +28,6 @@ function checkIds(rows, storedIds, errors) {
       errors.add(
         firstRow,
         `${describeCell(firstRow, 'id')} differs only in letter case from the published id "${storedId}"`
-      );
-    }
-  }
-}
-
-/** Returns a description of each reference in `values` that `content` cannot satisfy. */
-function findBrokenReferences(values, content) {
-  const { forest_id: forestId, trail_id: trailId, similar_species: similarIds = [] } = values;
-  const messages = [];
-
-  if (forestId && !content.forests.has(forestId)) {
-    messages.push(`forest_id "${forestId}" is not the id of a forest`);
-  } else if (forestId && trailId && content.trails.get(trailId)?.[0].forest_id !== forestId) {
-    messages.push(`trail_id "${trailId}" is not the id of a trail in forest "${forestId}"`);
-  }
-
-  for (const treeId of similarIds.filter(id => !content.trees.has(id))) {
-    messages.push(`similar_species "${treeId}" is not the id of a tree`);
-  }
-
-  return messages;
-}
-
-function checkReferences(table, rows, content, errors) {
-  for (const row of rows) {
-    findBrokenReferences(row.values, content).forEach(message => errors.add(row, message));
-  }
-
-  const importedKeys = new Set(rows.map(row => row.values[table.keyColumn]));
-  const keptRecords = listRecords(content[table.name]).filter(record => !importedKeys.has(record[table.keyColumn]));
-
-  for (const record of keptRecords) {
-    for (const message of findBrokenReferences(record, content)) {
-      errors.add(
-        table,
-        `after this import, ${message}, but the published record ${quoteText(record[table.keyColumn])} uses it; ` +
-          'include this file to change or prune that record'
       );
     }
   }
@@ -114,8 +78,8 @@ export function checkContent(files, content, { storedContent, stage, errors, war
 
     table.checkRows?.(rows, errors);
     checkIds(rows, storedContent[table.name].keys(), errors);
-    checkReferences(table, rows, content, errors);
   }
 
+  checkReferences(files, content, errors);
   checkDownloadSizes(content, stage, errors);
 }

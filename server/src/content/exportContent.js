@@ -5,7 +5,6 @@ import { stringify } from 'csv-stringify/sync';
 import { formatCell } from './cells/cell.js';
 import { groupBy } from './collections.js';
 import { getOriginalsDirectory } from './mediaStore.js';
-import { ContentError } from './problems.js';
 import { selectContentSnapshot } from './queries.js';
 import { TABLES } from './tables/index.js';
 
@@ -14,7 +13,7 @@ async function createEmptyDirectory(directory) {
 
   const entryNames = await readdir(directory);
   if (entryNames.some(name => !name.startsWith('.'))) {
-    throw new ContentError([`${directory} is not empty; export to a new directory, so that no edit is overwritten`]);
+    throw new Error(`${directory} is not empty; export to a new directory, so that no edit is overwritten`);
   }
 }
 

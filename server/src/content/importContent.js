@@ -1,7 +1,7 @@
 import { runInTransaction } from '../database/pool.js';
 import { diffTable, getContentVersions, listAffectedKeys } from './changes.js';
 import { checkContent } from './checkContent.js';
-import { readContentFiles } from './csv/readContentFiles.js';
+import { readContentDirectory } from './csv/readContentDirectory.js';
 import { convertMedia } from './media/convertMedia.js';
 import { createMediaStage } from './mediaStore.js';
 import { completeRows, mergeContent } from './mergeContent.js';
@@ -10,7 +10,7 @@ import * as queries from './queries.js';
 import { TABLES } from './tables/index.js';
 
 async function buildContent(files, context) {
-  const { storedContent, shouldPrune, errors } = context;
+  const { storedContent, shouldPrune, errors, warnings } = context;
 
   files.forEach(file => completeRows(file, storedContent, shouldPrune));
   await convertMedia(files, context);
@@ -20,7 +20,7 @@ async function buildContent(files, context) {
 
   const problems = errors.formatLines();
   if (problems.length > 0) {
-    throw new ContentError(problems);
+    throw new ContentError(problems, warnings.formatLines());
   }
 
   return content;
@@ -60,12 +60,7 @@ export async function importContent({
   const errors = createProblemList();
   const warnings = createProblemList();
 
-  const files = await readContentFiles(contentDirectory, { errors, warnings, onProgress });
-
-  // Without a file's rows, every reference to them would be reported as a problem too.
-  if (files.some(file => file.rows === null)) {
-    throw new ContentError(errors.formatLines());
-  }
+  const files = await readContentDirectory(contentDirectory, { errors, warnings, onProgress });
 
   return runInTransaction(pool, async client => {
     await queries.lockContent(client);

@@ -3,12 +3,13 @@ const MAX_QUOTED_LENGTH = 80;
 /** The editor's input cannot be used. The message continues a sentence whose subject is the cell or file. */
 export class InputError extends Error {}
 
-/** An import or export was refused. `problems` holds one line for each fault. */
+/** An import was refused. `problems` and `warnings` hold one line for each fault. */
 export class ContentError extends Error {
-  constructor(problems) {
+  constructor(problems, warnings = []) {
     super(problems.join('\n'));
     this.name = 'ContentError';
     this.problems = problems;
+    this.warnings = warnings;
   }
 }
 

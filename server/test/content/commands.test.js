@@ -54,6 +54,14 @@ describe('content:import', () => {
       stderr: /forests.csv row 2: name is blank and is required\nProblems found: 1. Nothing was published.\n$/
     });
   });
+
+  it('prints the warnings of a refused import', async () => {
+    const directory = await store.writeDirectory({ 'forest.csv': FORESTS_CSV });
+
+    await assert.rejects(runScript('importContent.js', [directory]), {
+      stderr: /Warning: forest.csv: the file is ignored/
+    });
+  });
 });
 
 describe('content:export', () => {

@@ -41,10 +41,34 @@ describe('the problem list', () => {
 
     assert.deepEqual(problems, [
       'events.csv row 2: ends_at "2027-03-02 09:00" is before starts_at "2027-03-02 10:00"',
-      'events.csv row 2: forest_id "dolby" is not the id of a forest',
+      'events.csv row 2: forest_id "dolby" is not the id of a forest; check its spelling and letter case',
       'forests.csv row 2: name is blank and is required',
       'forests.csv row 4: hero_image "lake.jpg" does not exist; check its spelling and letter case',
       'forests.csv row 4: lat "-3.02" and lng "54.34" are swapped'
+    ]);
+  });
+
+  it("holds the other files' problems when one file is unreadable", async () => {
+    const problems = await store.getImportProblems({
+      'forests.csv': ['id,name,lat,lng', 'dalby,"Dalby,54.28,-0.69'],
+      'trails.csv': ['id,forest_id,name,grade,gpx_file', 'loop,dalby,Loop,easy,loop.gpx']
+    });
+
+    assert.deepEqual(problems, [
+      'forests.csv: the file has an unmatched quotation mark in row 2; enclose the cell in quotation marks and double any inside it',
+      'trails.csv row 2: gpx_file "loop.gpx" does not exist; check its spelling and letter case'
+    ]);
+  });
+
+  it("holds a missing column once, with the other columns' problems", async () => {
+    const problems = await store.getImportProblems({
+      'forests.csv': ['name,lat,lng', 'Dalby,54.28,-0.69', 'Grizedale,-3.02,54.34'],
+      'trails.csv': [HEADERS['trails.csv'], 'loop,dalby,Loop,easy,2']
+    });
+
+    assert.deepEqual(problems, [
+      'forests.csv row 1: column id is missing and is required',
+      'forests.csv row 3: lat "-3.02" and lng "54.34" are swapped'
     ]);
   });
 
@@ -85,7 +109,7 @@ describe('record validation', () => {
     await store.importFiles(buildFiles('trails.csv', ['crag,grizedale,Crag,easy,2']));
 
     assert.deepEqual(await store.getImportProblems(buildFiles('notices.csv', ['ice,dalby,info,Ice,2027-01-01,crag'])), [
-      'notices.csv row 2: trail_id "crag" is not the id of a trail in forest "dalby"'
+      'notices.csv row 2: trail_id "crag" is not the id of a trail in forest "dalby"; check its spelling and letter case'
     ]);
   });
 });

@@ -95,6 +95,16 @@ describe('a spreadsheet file', () => {
     assert.match(warnings[0], /^notice.csv: the file is ignored/);
   });
 
+  it('is ignored with a warning when it was not saved as CSV', async () => {
+    const { warnings } = await store.importFiles({
+      'forests.csv': FORESTS_CSV,
+      'forests.xlsx': '',
+      'notices.xlsx': ''
+    });
+
+    assert.deepEqual(warnings, ['notices.xlsx: the file is ignored; save it as notices.csv in the format "CSV UTF-8"']);
+  });
+
   it('counts a cell with a line break as one row', async () => {
     const problems = await store.getImportProblems({ 'forests.csv': [HEADER, 'a,"Two\nlines",54,-1', 'b,,54,-1'] });
 
@@ -111,7 +121,7 @@ describe('a spreadsheet file', () => {
     ['no content', '', /has no header/],
     ['an unknown column', [`${HEADER},Sumary`], /row 1: column "Sumary" is unknown/],
     ['a repeated column', [`${HEADER},Name`], /row 1: column "Name" appears twice/],
-    ['a missing required column', ['id,name,lat'], /lacks required columns: lng/],
+    ['a missing required column', ['id,name,lat'], /row 1: column lng is missing/],
     ['a record above the header', [DALBY_ROW, HEADER], /row 1: the row is above the header in row 2/],
     ['more cells than columns', [HEADER, `${DALBY_ROW},extra`], /row 2: "extra" is in a column without a name/],
     ['an unclosed quotation mark', [HEADER, DALBY_ROW, 'a,"Alice,54,-1'], /unmatched quotation mark in row 3/],

@@ -34,14 +34,14 @@ function checkHeader({ header, headerNames, fileName }, table, errors) {
     }
   }
 
-  const missingNames = table.requiredColumns.filter(name => !headerNames.includes(name));
-  if (missingNames.length > 0) {
-    throw new InputError(`lacks required columns: ${missingNames.join(', ')}`);
+  for (const name of table.requiredColumns.filter(requiredName => !headerNames.includes(requiredName))) {
+    errors.add(location, `column ${name} is missing and is required`);
   }
 }
 
 function parseRow({ rowNumber, cells }, { headerNames, fileName, decimalSeparator }, table, errors) {
-  const row = { fileName, rowNumber, cells: {}, values: {} };
+  const values = Object.fromEntries(table.requiredColumns.map(columnName => [columnName, undefined]));
+  const row = { fileName, rowNumber, cells: {}, values };
 
   const unnamedCell = cells.find((cell, index) => cell.trim() && !headerNames[index]);
   if (unnamedCell) {
@@ -71,10 +71,11 @@ function parseRow({ rowNumber, cells }, { headerNames, fileName, decimalSeparato
 }
 
 /**
- * Returns the rows of one content file, or null when the file is unreadable. A row holds the editor's text in
- * `cells` and the parsed `values`, both by column name. An invalid cell's value is undefined, so later checks skip it.
+ * Returns `{ table, rows, hasKeys }`. `hasKeys` is false when the file is unreadable or lacks its key column, so that
+ * its ids are unknown. A row holds the editor's text in `cells` and the parsed `values`, both by column name. The
+ * value of an invalid cell or a missing required column is undefined, so later checks skip it.
  */
-export async function readRows(path, table, errors) {
+export async function readContentFile(path, table, errors) {
   const fileName = basename(path);
   const columnNames = Object.keys(table.columns);
 
@@ -86,9 +87,14 @@ export async function readRows(path, table, errors) {
     checkTitleRows(namedSheet, errors);
     checkHeader(namedSheet, table, errors);
 
-    return sheet.dataRows.map(dataRow => parseRow(dataRow, namedSheet, table, errors));
+    return {
+      table,
+      rows: sheet.dataRows.map(dataRow => parseRow(dataRow, namedSheet, table, errors)),
+      hasKeys: headerNames.includes(table.keyColumn)
+    };
   } catch (error) {
     errors.add({ fileName }, `the file ${getInputErrorMessage(error)}`);
-    return null;
+
+    return { table, rows: [], hasKeys: false };
   }
 }
