@@ -1,14 +1,11 @@
-import { distance } from '@turf/distance';
-
 import { checkReferences } from './checkReferences.js';
 import { groupBy } from './collections.js';
 import { formatMegabytes, MAX_FOREST_DOWNLOAD_BYTES } from './limits.js';
+import { warnOfUnlikelyPositions } from './positionWarnings.js';
 import { describeCell } from './problems.js';
 import { listRecords } from './records.js';
 import { TABLES } from './tables/index.js';
 import { trailsTable } from './tables/trails.js';
-
-const MAX_ROUTE_START_DISTANCE_KM = 30;
 
 function checkIds(rows, storedIds, errors) {
   const storedIdsByLowerCase = new Map([...storedIds].map(id => [id.toLowerCase(), id]));
@@ -39,7 +36,7 @@ function checkDownloadSizes(content, stage, errors) {
   for (const forest of listRecords(content.forests)) {
     const mapHashes = (trailsByForestId.get(forest.id) ?? []).map(trail => trail.map_sha256);
     const hashes = new Set([forest.hero_sha256, forest.thumbnail_sha256, ...mapHashes].filter(Boolean));
-    const sizeBytes = [...hashes].reduce((sum, sha256) => sum + stage.getImageSizeBytes(sha256), 0);
+    const sizeBytes = [...hashes].reduce((sum, sha256) => sum + stage.getMediaFile(sha256).size_bytes, 0);
 
     if (sizeBytes > MAX_FOREST_DOWNLOAD_BYTES) {
       errors.add(
@@ -51,21 +48,6 @@ function checkDownloadSizes(content, stage, errors) {
   }
 }
 
-function checkRouteStart(row, content, warnings) {
-  const [forest] = content.forests.get(row.values.forest_id) ?? [];
-  if (!row.values.route || forest?.lat == null || forest.lng == null) {
-    return;
-  }
-
-  const distanceKm = distance(row.values.route[0], [forest.lng, forest.lat]);
-  if (distanceKm > MAX_ROUTE_START_DISTANCE_KM) {
-    warnings.add(
-      row,
-      `${describeCell(row, 'gpx_file')} starts ${Math.round(distanceKm)} km from forest "${forest.id}"`
-    );
-  }
-}
-
 /** Applies every rule that spans cells, rows or files. `content` is the content as it will be after the import. */
 export function checkContent(files, content, { storedContent, stage, errors, warnings }) {
   for (const table of TABLES) {
@@ -73,7 +55,7 @@ export function checkContent(files, content, { storedContent, stage, errors, war
 
     for (const row of rows) {
       table.checkRow(row, errors);
-      checkRouteStart(row, content, warnings);
+      warnOfUnlikelyPositions(row, { content, stage, warnings });
     }
 
     table.checkRows?.(rows, errors);

@@ -50,7 +50,7 @@ export async function createMediaStage(mediaDirectory, storedMediaFiles) {
 
   return {
     newMediaFiles,
-    getImageSizeBytes: sha256 => mediaFilesByHash.get(sha256).size_bytes,
+    getMediaFile: sha256 => mediaFilesByHash.get(sha256),
     isImagePublished: sha256 => existsSync(getImagePath(sha256)),
     isOriginalPublished: fileName => existsSync(getOriginalPath(fileName)),
     addOriginal: (fileName, bytes) => stageFile(getOriginalPath(fileName), bytes),

@@ -144,6 +144,25 @@ describe('a map', () => {
     assert.equal((await fs.readdir(getPublicDirectory(store.mediaDirectory))).length, 2);
   });
 
+  it('causes no warning when its bounds have the shape of the image', async () => {
+    const { warnings } = await store.importFiles(buildTrailFiles('2,map.png,,54.35,54.33,-3.0,-3.069'));
+
+    assert.deepEqual(warnings, []);
+  });
+
+  it('causes a warning when its bounds have another shape', async () => {
+    const { warnings } = await store.importFiles(buildTrailFiles('2,map.png,,54.53,54.33,-3.0,-3.069'));
+
+    assert.match(warnings[0], /"map.png" is not the shape of its bounds, which are 4.5 km wide and 22.2 km high/);
+  });
+
+  it('is refused when map_east lacks its minus sign', async () => {
+    await assert.rejects(
+      store.importFiles(buildTrailFiles('2,map.png,,54.35,54.33,3.0,-3.069')),
+      /map_east "3.0" are outside England/
+    );
+  });
+
   it('is refused as a PDF, with how to export it', async () => {
     await assert.rejects(importMap('%PDF-1.7'), /map_file "map.png" is a PDF; export the page as a PNG/);
   });

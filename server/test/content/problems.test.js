@@ -97,6 +97,14 @@ describe('record validation', () => {
     /"fir" is not the id of a tree/
   );
 
+  it('warns of a car park whose longitude lacks its minus sign', async () => {
+    const { warnings } = await store.importFiles(buildFiles('forests.csv', ['a,A,51.17,-0.84,51.17,0.84']));
+
+    assert.deepEqual(warnings, [
+      'forests.csv row 2: car_park_lat "51.17" and car_park_lng "0.84" are 117 km from the forest'
+    ]);
+  });
+
   it('reports an id that differs from a published one only in letter case', async () => {
     await store.importFiles({ 'forests.csv': FORESTS_CSV });
 

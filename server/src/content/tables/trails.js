@@ -6,7 +6,7 @@ import { describeCell } from '../problems.js';
 import { defineTable } from './defineTable.js';
 import { checkAllOrNone, checkPosition, hasValues, isInsideBounds } from './rowChecks.js';
 
-const BOUNDS_COLUMNS = ['map_north', 'map_south', 'map_east', 'map_west'];
+export const BOUNDS_COLUMNS = ['map_north', 'map_south', 'map_east', 'map_west'];
 
 // Naismith's rule, slowed from 5 km/h to a family's 4 km/h.
 const MINUTES_PER_KM = 15;
@@ -23,6 +23,7 @@ function estimateDurationMin(values) {
 function checkBounds(row, errors) {
   const { map_north: north, map_south: south, map_east: east, map_west: west, route } = row.values;
 
+  checkPosition(row, ['map_north', 'map_east'], errors);
   checkPosition(row, ['map_south', 'map_west'], errors);
   if (row.values.map_file === null) {
     errors.add(row, 'map_file is blank, but the row has map bounds');
