@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
+import { group } from 'd3-array';
 
-import { groupBy } from './collections.js';
 import { hashBytes } from './mediaStore.js';
 import { getForestId, listRecords } from './records.js';
 import { VERSIONED_TABLES } from './tables/index.js';
@@ -65,7 +65,7 @@ function hashRecords(records) {
 export function getContentVersions(changes, storedContent, content) {
   const forestIds = findAffectedForestIds(changes, storedContent, content);
   const records = VERSIONED_TABLES.flatMap(table => listRecords(content[table.name]));
-  const recordsByForestId = groupBy(
+  const recordsByForestId = group(
     records.filter(record => forestIds.has(getForestId(record))),
     getForestId
   );

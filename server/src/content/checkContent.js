@@ -1,5 +1,6 @@
+import { group } from 'd3-array';
+
 import { checkReferences } from './checkReferences.js';
-import { groupBy } from './collections.js';
 import { formatMegabytes, MAX_FOREST_DOWNLOAD_BYTES } from './limits.js';
 import { warnOfUnlikelyPositions } from './positionWarnings.js';
 import { describeCell } from './problems.js';
@@ -9,7 +10,7 @@ import { trailsTable } from './tables/trails.js';
 
 function checkIds(rows, storedIds, errors) {
   const storedIdsByLowerCase = new Map([...storedIds].map(id => [id.toLowerCase(), id]));
-  const rowsByLowerCase = groupBy(
+  const rowsByLowerCase = group(
     rows.filter(row => row.values.id),
     row => row.values.id.toLowerCase()
   );
@@ -31,7 +32,7 @@ function checkIds(rows, storedIds, errors) {
 }
 
 function checkDownloadSizes(content, stage, errors) {
-  const trailsByForestId = groupBy(listRecords(content.trails), trail => trail.forest_id);
+  const trailsByForestId = group(listRecords(content.trails), trail => trail.forest_id);
 
   for (const forest of listRecords(content.forests)) {
     const mapHashes = (trailsByForestId.get(forest.id) ?? []).map(trail => trail.map_sha256);

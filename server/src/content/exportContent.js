@@ -1,9 +1,9 @@
 import { copyFile, mkdir, readdir, writeFile } from 'node:fs/promises';
 import { extname, join } from 'node:path';
 import { stringify } from 'csv-stringify/sync';
+import { group } from 'd3-array';
 
 import { formatCell } from './cells/cell.js';
-import { groupBy } from './collections.js';
 import { getOriginalsDirectory } from './mediaStore.js';
 import { selectContentSnapshot } from './queries.js';
 import { TABLES } from './tables/index.js';
@@ -19,7 +19,7 @@ async function createEmptyDirectory(directory) {
 
 /** Copies each original once, named after the first record that uses it, and points `rowValues` at the copy. */
 async function exportMediaColumn(rowValues, columnName, { exportDirectory }, { outputDirectory, mediaDirectory }) {
-  const rowValuesByOriginal = groupBy(
+  const rowValuesByOriginal = group(
     rowValues.filter(values => values[columnName]),
     values => values[columnName]
   );

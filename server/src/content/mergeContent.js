@@ -1,4 +1,5 @@
-import { pickProperties } from './collections.js';
+import pick from 'lodash/pick.js';
+
 import { indexRecords } from './records.js';
 
 /** Gives each row a value for the columns that its file leaves out: the stored value, or a blank when pruning. */
@@ -19,9 +20,7 @@ export function mergeContent(storedContent, files, shouldPrune) {
 
   for (const { table, rows } of files) {
     const keptEntries = shouldPrune ? [] : storedContent[table.name];
-    const records = rows
-      .flatMap(row => table.toRecords(row.values))
-      .map(record => pickProperties(record, table.recordColumns));
+    const records = rows.flatMap(row => table.toRecords(row.values)).map(record => pick(record, table.recordColumns));
 
     content[table.name] = new Map([...keptEntries, ...indexRecords(table, records)]);
   }

@@ -1,4 +1,4 @@
-import { groupBy } from './collections.js';
+import { group } from 'd3-array';
 
 /**
  * @typedef {Record<string, Map<string, object[]>>} Content Each table's records by key. A key has one record,
@@ -7,7 +7,7 @@ import { groupBy } from './collections.js';
 
 /** Groups records by key in a canonical order without duplicates, so that equal content compares and hashes equally. */
 export function indexRecords(table, records) {
-  const recordsByKey = groupBy(records, record => record[table.keyColumn]);
+  const recordsByKey = group(records, record => record[table.keyColumn]);
 
   for (const [key, keyRecords] of recordsByKey) {
     if (keyRecords.length > 1) {

@@ -1,6 +1,8 @@
 import { parse } from 'node:path';
+import { group } from 'd3-array';
+import pick from 'lodash/pick.js';
+import pMap from 'p-map';
 
-import { forEachConcurrently, groupBy, pickProperties } from '../collections.js';
 import { hashBytes } from '../mediaStore.js';
 import { describeCell, getInputErrorMessage } from '../problems.js';
 import { listRecords } from '../records.js';
@@ -14,7 +16,7 @@ function listColumnJobs({ table, rows }, columnName, storedContent) {
   const storedRecords = listRecords(storedContent[table.name]).filter(record => record[columnName]);
   const storedRecordsByHash = new Map(storedRecords.map(record => [parse(record[columnName]).name, record]));
 
-  const rowsByPath = groupBy(
+  const rowsByPath = group(
     rows.filter(row => columnName in row.cells),
     row => row.values[columnName]
   );
@@ -45,7 +47,7 @@ async function convertFile(job, { contentDirectory, stage, warnings }) {
   // Besides saving time, reuse keeps content versions stable when a new sharp release encodes differently.
   const storedRecord = storedRecordsByHash.get(sha256);
   if (storedRecord && isPublished(storedRecord, job, stage)) {
-    return { ...pickProperties(storedRecord, mediaType.outputColumns), [columnName]: storedRecord[columnName] };
+    return { ...pick(storedRecord, mediaType.outputColumns), [columnName]: storedRecord[columnName] };
   }
 
   const { extension, outputs, warning } = await mediaType.convert(bytes, stage);
@@ -60,7 +62,7 @@ async function convertFile(job, { contentDirectory, stage, warnings }) {
 }
 
 async function getJobValues(job, context) {
-  const blankOutputs = pickProperties(job.table.blankValues, job.mediaType.outputColumns);
+  const blankOutputs = pick(job.table.blankValues, job.mediaType.outputColumns);
   if (!job.path) {
     return blankOutputs;
   }
@@ -84,7 +86,7 @@ export async function convertMedia(files, context) {
   const fileCount = jobs.filter(job => job.path).length;
   let doneCount = 0;
 
-  await forEachConcurrently(jobs, CONVERSION_CONCURRENCY, async job => {
+  async function runJob(job) {
     const values = await getJobValues(job, context);
     for (const row of job.rows) {
       Object.assign(row.values, values);
@@ -94,5 +96,7 @@ export async function convertMedia(files, context) {
       doneCount += 1;
       context.onProgress(`Processed ${doneCount} of ${fileCount} media files`);
     }
-  });
+  }
+
+  await pMap(jobs, runJob, { concurrency: CONVERSION_CONCURRENCY });
 }

@@ -1,4 +1,5 @@
-import { groupBy } from '../collections.js';
+import { group } from 'd3-array';
+
 import { MAX_OPENING_ROWS_PER_FOREST } from '../limits.js';
 import { describeCell } from '../problems.js';
 
@@ -91,7 +92,7 @@ function checkForestRows(rows, errors) {
 }
 
 export function checkOpeningConflicts(rows, errors) {
-  for (const forestRows of groupBy(rows.filter(isComparable), row => row.values.forest_id).values()) {
+  for (const forestRows of group(rows.filter(isComparable), row => row.values.forest_id).values()) {
     checkForestRows(forestRows, errors);
   }
 }

@@ -1,9 +1,10 @@
+import { group } from 'd3-array';
+
 import { dateCell } from '../cells/dates.js';
 import { daysCell } from '../cells/days.js';
 import { flagCell } from '../cells/keywords.js';
 import { idCell } from '../cells/text.js';
 import { closesCell, opensCell } from '../cells/times.js';
-import { groupBy } from '../collections.js';
 import { describeCell } from '../problems.js';
 import { defineTable } from './defineTable.js';
 import { addYears, checkOpeningConflicts } from './openingConflicts.js';
@@ -75,7 +76,7 @@ export const openingRulesTable = defineTable({
   toRecords: ({ days = [], ...rule }) => days.map(dayOfWeek => ({ ...rule, day_of_week: dayOfWeek })),
 
   toRowValues(records) {
-    const recordsBySchedule = groupBy(records, record => SCHEDULE_COLUMNS.map(name => record[name]).join());
+    const recordsBySchedule = group(records, record => SCHEDULE_COLUMNS.map(name => record[name]).join());
 
     return [...recordsBySchedule.values()].map(rules => ({ ...rules[0], days: rules.map(rule => rule.day_of_week) }));
   },

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import iconv from 'iconv-lite';
+import { decodeBuffer } from 'encoding-sniffer';
 
 import { parseBlockTarget } from '../blocklist.js';
 import { parseHttpUrl } from '../httpUrl.js';
@@ -8,19 +8,9 @@ import { ProviderError, sendProviderRequest } from './request.js';
 
 const ACCEPTED_TYPES = 'application/rss+xml, application/atom+xml, application/xml;q=0.9, */*;q=0.8';
 const MAX_TEXT_LENGTH = 600;
-const MAX_XML_DECLARATION_BYTES = 100;
 
 // Neither format has a field for a content warning. Mastodon's RSS writes it at the start of the text.
 const CONTENT_WARNING_PATTERN = /^(content warning|cw)\s*:/i;
-
-// The TextDecoder of Node 20 reads the curly quotes of windows-1252 as control characters.
-function decodeXml({ headers, body }) {
-  const declaration = body.toString('latin1', 0, MAX_XML_DECLARATION_BYTES);
-  const headerEncoding = headers.get('Content-Type')?.match(/charset="?([\w-]+)/i)?.[1];
-  const declaredEncoding = declaration.match(/^<\?xml[^>]+encoding=["']([\w-]+)/)?.[1];
-
-  return iconv.decode(body, [headerEncoding, declaredEncoding, 'utf-8'].find(iconv.encodingExists));
-}
 
 // RFC 822 has no BST, so Date does not parse it, but a British feed may use it.
 function parseInstant(text = '') {
@@ -84,7 +74,9 @@ export function parseNewsPosts(xml, feedUrl) {
 }
 
 export async function fetchNewsPosts({ feedUrl, signal }) {
-  const response = await sendProviderRequest(feedUrl, { headers: { Accept: ACCEPTED_TYPES }, signal });
+  const { headers, body } = await sendProviderRequest(feedUrl, { headers: { Accept: ACCEPTED_TYPES }, signal });
+  const charset = headers.get('Content-Type')?.match(/charset="?([\w-]+)/i)?.[1];
+  const xml = decodeBuffer(body, { transportLayerEncodingLabel: charset, defaultEncoding: 'utf-8' });
 
-  return parseNewsPosts(decodeXml(response), feedUrl);
+  return parseNewsPosts(xml, feedUrl);
 }
