@@ -2,6 +2,7 @@ import { copyFile, cp, mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
+
 import { scheduleEvent, scheduleNotice } from './schedule.mjs';
 import { TRAILS_DIRECTORY, writeTrailFiles } from './trails.mjs';
 

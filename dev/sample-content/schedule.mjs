@@ -31,7 +31,7 @@ export function scheduleNotice(template, now) {
 
   return {
     ...notice,
-    starts_at: `${getRelativeDate(now, start_day_offset)} 00:00`,
-    ends_at: end_day_offset ? `${getRelativeDate(now, end_day_offset)} 23:59` : ''
+    starts_at: getRelativeDate(now, start_day_offset),
+    ends_at: end_day_offset ? getRelativeDate(now, end_day_offset) : ''
   };
 }

@@ -1,7 +1,9 @@
+import { hash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import CheapRuler from 'cheap-ruler';
+
 import { renderMap } from './maps/index.mjs';
 import { createRoute } from './maps/route.mjs';
 import { createSheet } from './maps/sheet.mjs';
@@ -69,8 +71,9 @@ export async function writeTrailFiles(outputDirectory, template, forest) {
   // The return leg of an out-and-back route would repeat the line and crowd its kilometre markers.
   const drawnRoute = shape === 'out_and_back' ? route.slice(0, Math.ceil(route.length / 2)) : route;
   const sheet = createSheet(route);
-  // The name holds the drawing's inputs, so an edited row gets a new map.
-  trail.map_file = `${TRAILS_DIRECTORY}/${trail.id}-${shape}-${trail.length_km}-${reliefMetres}.jpg`;
+  // The name depends on the drawing's inputs, so a map that no longer matches its route or bounds is not reused.
+  const inputHash = hash('sha256', JSON.stringify([route, sheet, reliefMetres])).slice(0, 8);
+  trail.map_file = `${TRAILS_DIRECTORY}/${trail.id}-${inputHash}.jpg`;
   await writeMapOnce(path.join(outputDirectory, trail.map_file), { sheet, terrain, route: drawnRoute });
 
   return mapKind === 'georeferenced' ? { ...trail, ...getBoundsColumns(sheet, getCoordinates) } : trail;

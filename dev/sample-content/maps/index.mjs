@@ -1,4 +1,5 @@
 import { createCanvas } from '@napi-rs/canvas';
+
 import { COLOURS, drawLabel, fillRings, fillRoundedBox, strokeLine } from './canvas.mjs';
 import { getCumulativeLengths } from './geometry.mjs';
 import { drawLandscape } from './landscape.mjs';
@@ -7,7 +8,7 @@ import { SHEET_HEIGHT, SHEET_WIDTH } from './sheet.mjs';
 const PIXELS_PER_UNIT = 6;
 const JPEG_QUALITY = 85;
 
-const LEGEND = { x: 14, y: 404, width: 150, height: 36 };
+const LEGEND = { x: 135, y: 392, width: 150, height: 36 };
 const SCALE_BAR_LENGTHS_METRES = [1000, 500, 250, 200, 100, 50];
 const SCALE_BAR_MAX_WIDTH = 84;
 
@@ -31,8 +32,12 @@ function drawKilometreMarkers(context, sheet, route) {
 }
 
 function drawCarPark(context, sheet) {
-  const point = sheet.toUnits([0, 0]);
+  const [startX, startY] = sheet.toUnits([0, 0]);
+  fillRoundedBox(context, [startX, startY], { width: 13, radius: 6.5, colour: COLOURS.paper });
+  fillRoundedBox(context, [startX, startY], { width: 9.5, radius: 4.75, colour: COLOURS.route });
 
+  // The symbol is below the start, where the position dot of a visitor in the car park does not cover it.
+  const point = [startX, startY + 24];
   fillRoundedBox(context, point, { width: 25, radius: 7, colour: COLOURS.paper });
   fillRoundedBox(context, point, { width: 22, radius: 5.5, colour: COLOURS.carPark });
   drawLabel(context, 'P', point, { size: 16, colour: COLOURS.paper });

@@ -1,4 +1,5 @@
 import { contours } from 'd3-contour';
+
 import { COLOURS, drawLabel, fillRings, strokeLine } from './canvas.mjs';
 import { sampleCurve } from './geometry.mjs';
 import { createRandom } from './random.mjs';

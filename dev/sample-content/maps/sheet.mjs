@@ -3,7 +3,7 @@ export const SHEET_WIDTH = 420;
 export const SHEET_HEIGHT = 480;
 
 // The route stays clear of the status bar, the app's map buttons and the legend.
-const ROUTE_AREA = { centreX: 210, centreY: 238, width: 290, height: 256 };
+const ROUTE_AREA = { centreX: 210, centreY: 222, width: 270, height: 252 };
 
 /** Returns the extent in metres of a sheet that frames the route, and conversions to and from its units. */
 export function createSheet(route) {
