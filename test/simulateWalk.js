@@ -24,7 +24,7 @@ export function buildRoute(path) {
 export function buildPosition([x, y], overrides) {
   const [lng, lat] = ruler.offset(ORIGIN, x, y);
 
-  return { lat, lng, accuracyMetres: 10, timestampMs: 0, ...overrides };
+  return { lat, lng, accuracyMetres: 10, ...overrides };
 }
 
 /** Returns the fixes of a walk along `path` at 1 m/s. */

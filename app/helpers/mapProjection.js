@@ -4,8 +4,8 @@ import clamp from 'lodash/clamp';
 
 import { getDistanceKm } from 'helpers/distance';
 
-// In this module `bounds` is `{ n, s, e, w }` in degrees and a size is `{ width, height }`. A trail map is drawn to true
-// north and spans a few kilometres, over which a linear projection differs from Web Mercator by about a metre.
+// In this module `bounds` is `{ n, s, e, w }` in degrees and a size is `{ width, height }`. A trail map is drawn to
+// true north and spans a few kilometres, over which a linear projection is within about a metre of Web Mercator.
 
 const GRID_FILL_RATIO = 0.56;
 
@@ -57,15 +57,13 @@ export function getRouteBounds(route, mapSize, fillRatio) {
   return { n: north, s: south, e: east, w: west };
 }
 
-/**
- * Returns the `size` at which the whole map of `trail` fits in `viewSize`, the `fillScale` at which it covers the view,
- * and its `bounds` or null. A trail without a map image gets a grid that fills the view.
- */
-export function getMapLayout(trail, viewSize) {
-  if (trail.mapFileUrl === null) {
-    return { size: viewSize, fillScale: 1, bounds: getRouteBounds(trail.route, viewSize, GRID_FILL_RATIO) };
-  }
+/** Returns the layout of a grid that fills `viewSize` around the route of `trail`, in the form of getImageLayout. */
+export function getGridLayout(trail, viewSize) {
+  return { size: viewSize, fillScale: 1, bounds: getRouteBounds(trail.route, viewSize, GRID_FILL_RATIO) };
+}
 
+/** Returns the `size` at which the map image fits in `viewSize`, the `fillScale` that covers it, and its `bounds`. */
+export function getImageLayout(trail, viewSize) {
   const scales = [viewSize.width / trail.mapWidthPx, viewSize.height / trail.mapHeightPx];
   const fitScale = Math.min(...scales);
 

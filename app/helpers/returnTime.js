@@ -27,7 +27,7 @@ function getDeadlines(forest, date, interval) {
   return hasClosingTime ? sortBy([sunset, { kind: 'closing', at: interval.closesAt }], 'at') : [sunset];
 }
 
-/** Returns when a visitor with `remainingMin` to walk is back, today's first deadline, and those that they will miss. */
+/** Returns when a visitor with `remainingMin` to walk is back, today's first deadline, and those they will miss. */
 export function estimateReturn(forest, remainingMin, now) {
   const [{ date, intervals }] = getWeeklyHours(forest, now);
   const interval = intervals.find(({ closesAt }) => closesAt > now) ?? intervals.at(-1);

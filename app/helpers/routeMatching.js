@@ -24,6 +24,7 @@ const ARRIVAL_METRES = 50;
 /**
  * @typedef {object} RouteMatch
  * @property {'forward' | 'reverse'} direction
+ * @property {boolean} isDirectionKnown False while both directions fit, as on a path that leads to and from a loop.
  * @property {number} remainingMetres To the end of the route that lies in `direction`.
  * @property {number} remainingFraction
  * @property {number} routeFraction The position on the route, from 0 at its first point to 1 at its last.
@@ -39,7 +40,7 @@ function createCosts({ samples, spacingMetres, lengthMetres }, getCost) {
   return { forward: getDirectionCosts('forward'), reverse: getDirectionCosts('reverse') };
 }
 
-/** A visitor who has not been seen walking is most likely at a start, then following the waymarks, and least finished. */
+/** Before any walking, a start is the likeliest candidate, then a point on the way, then a finish. */
 function getDepartureCost({ lengthMetres }, direction, remainingMetres) {
   if (lengthMetres - remainingMetres < END_ZONE_METRES) {
     return 0;
@@ -64,7 +65,7 @@ function getUnseenWalk(route, previousMatch, direction, remainingMetres) {
   if (!previousMatch.hasLeftStart) {
     return { walkedMetres: travelledMetres, cost: getDepartureCost(route, direction, remainingMetres) };
   }
-  if (direction !== previousMatch.direction) {
+  if (previousMatch.isDirectionKnown && direction !== previousMatch.direction) {
     return { walkedMetres: Math.abs(travelledMetres - previousMatch.remainingMetres), cost: TURN_COST };
   }
 
@@ -112,7 +113,8 @@ function selectMatch(route, priorCosts, { point, accuracyMetres }) {
 
   const minCost = Math.min(min(forward), min(reverse));
   const isForward = forward.includes(minCost);
-  const travelledFraction = (isForward ? forward : reverse).indexOf(minCost) / lastIndex;
+  const travelledIndex = (isForward ? forward : reverse).indexOf(minCost);
+  const travelledFraction = travelledIndex / lastIndex;
   const remainingFraction = 1 - travelledFraction;
   const remainingMetres = remainingFraction * route.lengthMetres;
 
@@ -120,6 +122,7 @@ function selectMatch(route, priorCosts, { point, accuracyMetres }) {
     point,
     costs: { forward: forward.map(cost => cost - minCost), reverse: reverse.map(cost => cost - minCost) },
     direction: isForward ? 'forward' : 'reverse',
+    isDirectionKnown: Math.abs(forward[travelledIndex] - reverse[travelledIndex]) > TURN_COST / 2,
     remainingMetres,
     remainingFraction,
     routeFraction: isForward ? travelledFraction : remainingFraction,

@@ -20,7 +20,7 @@ const SMOOTHING_WEIGHT = 0.3;
  * @property {?number[]} smoothedPoint The moving average of the fixes on the route, as `[lng, lat]`.
  * @property {?{ lat: number, lng: number }} nearestPoint The point of the route that is nearest to the last fix.
  * @property {number} distantFixCount Consecutive fixes that were too far from the route to be on it.
- * @property {boolean} isOffRoute The visitor has left the route after reaching it.
+ * @property {boolean} isOffRoute The visitor has left the route after reaching it and before finishing it.
  */
 
 /** @type {RouteProgress} */
@@ -77,7 +77,8 @@ export function updateProgress(route, progress, position) {
     : ROUTE_TOLERANCE_METRES + position.accuracyMetres;
   if (offsetMetres > toleranceMetres) {
     const distantFixCount = progress.distantFixCount + 1;
-    const isOffRoute = progress.match !== null && distantFixCount >= OFF_ROUTE_FIX_COUNT;
+    const isUnderWay = progress.match !== null && !progress.match.hasArrived;
+    const isOffRoute = isUnderWay && distantFixCount >= OFF_ROUTE_FIX_COUNT;
 
     return { ...progress, nearestPoint, distantFixCount, isOffRoute };
   }

@@ -60,6 +60,7 @@ describe('distance to go after the phone was locked', () => {
     ['keeps the reverse direction on a loop', LOOP, '0,0 300,0', [0, 400], 25, 400],
     ['detects that the visitor turned back', LOOP, '0,0 0,500 200,500', [0, 300], 18, 300],
     ['detects a reverse start from the time taken', LOOP, '0,0 0,2', [400, 0], 7, 1600],
+    ['detects the direction after a shared approach', LOOP_WITH_SHARED_APPROACH, '0,0 0,300', [300, 400], 12, 1300],
     ['is zero back at the start of a loop', LOOP, '0,0 0,500', [0, 0], 35, 0],
     ['is the whole length after a long wait at the start', LOOP, '0,0 0,2', [0, 0], 90, 2000]
   ])('%s', (_, path, walkedPath, unlockPoint, unlockMin, expectedMetres) => {
@@ -84,9 +85,15 @@ describe('off-route warning', () => {
     ['is not given for approximate positions', [0, 900, 900, 900], 200, 0],
     ['is not given before the visitor has reached the route', [200, 200, 200, 200], 10, 0]
   ])('%s', (_, offsetsMetres, accuracyMetres, expectedCount) => {
-    const positions = offsetsMetres.map(offset => buildPosition([offset, 500], { accuracyMetres }));
+    const positions = offsetsMetres.map(offset => buildPosition([offset, 500], { accuracyMetres, timestampMs: 0 }));
 
     expect(countWarnings(trackPositions(LINE, positions))).toBe(expectedCount);
+  });
+
+  it('is not given when the visitor walks on from the end', () => {
+    const positions = simulateWalk(parsePath('0,1700 0,2000 200,2000'));
+
+    expect(countWarnings(trackPositions(LINE, positions))).toBe(0);
   });
 });
 

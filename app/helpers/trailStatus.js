@@ -10,9 +10,16 @@ function createStatus(key, color, detail) {
   return { label: i18next.t(`trail.status.${key}`), color, detail };
 }
 
-function getRouteStatus({ match, nearestPoint }, position, units) {
-  if (!match) {
-    return createStatus('notOnTrail', 'text', nearestPoint && describeDirection(position, nearestPoint, units));
+function createDirectionStatus(key, color, displacement) {
+  return createStatus(key, color, i18next.t(`trail.status.${key}Direction`, { displacement }));
+}
+
+function getRouteStatus({ match, nearestPoint, isOffRoute }, position, units) {
+  if (!nearestPoint) {
+    return { label: i18next.t('location.locating'), color: 'textSecondary' };
+  }
+  if (!match || isOffRoute) {
+    return createDirectionStatus('notOnTrail', 'text', formatDisplacement(position, nearestPoint, units));
   }
   if (match.hasArrived) {
     return createStatus('finished', 'primary');
@@ -23,17 +30,13 @@ function getRouteStatus({ match, nearestPoint }, position, units) {
   return createStatus('onTrail', 'primary', i18next.t('trail.status.distanceToGo', { distance }));
 }
 
-function describeDirection(position, nearestPoint, units) {
-  return i18next.t('trail.status.trailDirection', { displacement: formatDisplacement(position, nearestPoint, units) });
-}
-
 /** Returns `{ label, color, detail }`, which say where `position` is in relation to `trail` and its map. */
-export function getTrailStatus({ trail, position, progress, units, now }) {
+export function getTrailStatus({ trail, position, progress, isWalking, units, now }) {
   if (isPositionStale(position, now)) {
     return createStatus('stale', 'warning', formatPositionAge(position, now));
   }
-  if (progress.isOffRoute && !isPositionApproximate(position)) {
-    return createStatus('offTrail', 'error', describeDirection(position, progress.nearestPoint, units));
+  if (isWalking && progress.isOffRoute && !isPositionApproximate(position)) {
+    return createDirectionStatus('offTrail', 'error', formatDisplacement(position, progress.nearestPoint, units));
   }
 
   const outsideMetres = trail.mapBounds ? getDistanceToBoundsKm(position, trail.mapBounds) * METRES_PER_KM : 0;

@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTransformationState } from 'react-native-zoom-toolkit';
 
+const CENTRED = { translateX: 0, translateY: 0 };
 const RECENTRE_SCALE = 2.5;
 const SCALE_TOLERANCE = 0.05;
 
@@ -10,9 +11,13 @@ export function useMapZoom(initialScale) {
   const { onUpdate, state } = useTransformationState('common');
   const [isZoomedIn, setIsZoomedIn] = useState(false);
 
-  useEffect(() => {
-    zoomRef.current.setTransformState({ scale: initialScale, translateX: 0, translateY: 0 }, false);
-  }, [initialScale]);
+  // initialScale changes with the view's size, which must not undo the visitor's own zoom.
+  const applyScale = useEffectEvent(scale => {
+    if (!isZoomedIn) {
+      zoomRef.current.setTransformState({ scale, ...CENTRED }, false);
+    }
+  });
+  useEffect(() => applyScale(initialScale), [initialScale]);
 
   function onGestureEnd() {
     // A fling can end after the screen has closed.
@@ -25,7 +30,7 @@ export function useMapZoom(initialScale) {
   }
 
   function zoomOut() {
-    zoomRef.current.setTransformState({ scale: initialScale, translateX: 0, translateY: 0 });
+    zoomRef.current.setTransformState({ scale: initialScale, ...CENTRED });
     setIsZoomedIn(false);
   }
 

@@ -1,6 +1,6 @@
 import { useForest } from 'hooks/useForest';
 
-/** Returns the result of useForest with `trail`, which is undefined until the forest loads or if it has no such trail. */
+/** Returns the result of useForest with `trail`, which is undefined unless the loaded forest has that trail. */
 export function useTrail(forestId, trailId) {
   const forestQuery = useForest(forestId);
 

@@ -23,9 +23,10 @@ function getLocationStatus({ permission, position, hasLocationFailed }) {
   return hasLocationFailed ? 'unavailable' : 'locating';
 }
 
-/** Returns the minutes left of a trail that takes `durationMin`, or null when the visitor has not set off on it. */
-function getRemainingMin({ isWalking, progress: { match } }, durationMin) {
-  if (!match || !(isWalking || match.hasLeftStart)) {
+/** Returns the minutes left of a trail that takes `durationMin`, or null when the visitor is not following it. */
+function getRemainingMin({ isWalking, progress: { match, isOffRoute } }, durationMin) {
+  const isFollowingRoute = match !== null && (isWalking || (match.hasLeftStart && !isOffRoute));
+  if (!isFollowingRoute) {
     return null;
   }
 

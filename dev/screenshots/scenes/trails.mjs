@@ -9,6 +9,11 @@ function startClockAt(time) {
   return page => page.clock.setSystemTime(`${new Date().toISOString().slice(0, 10)}T${time}:00Z`);
 }
 
+/** Moves the visitor at once, or with a `position` of null removes the signal. */
+function reportPosition(app, position) {
+  return app.page.evaluate(value => window.spinney.platform.location.setPosition(value), position);
+}
+
 /** Opens Trail detail and returns the trail's record. */
 async function openTrail(app, { forestName, trailName }) {
   const [response] = await Promise.all([app.page.waitForResponse('**/forests/*'), openForest(app, forestName)]);
@@ -25,11 +30,7 @@ async function joinLoop(app) {
   const { route } = await openTrail(app, LOOP);
   const [lng, lat] = route[Math.floor(route.length / 2)];
 
-  await app.setPosition({ lat, lng });
-  await app.page.waitForFunction(
-    expectedLat => window.spinney.store.getState().tracking.position?.lat === expectedLat,
-    lat
-  );
+  await reportPosition(app, { lat, lng });
   await app.pressButton('Start walk');
 
   return { lat, lng };
@@ -37,14 +38,14 @@ async function joinLoop(app) {
 
 async function loseSignal(app) {
   await joinLoop(app);
-  await app.page.evaluate(() => window.spinney.platform.location.setPosition(null));
+  await reportPosition(app, null);
   await app.page.clock.fastForward(FIVE_MINUTES_MS);
 }
 
 async function leaveLoop(app) {
   const { lat, lng } = await joinLoop(app);
 
-  await app.setPosition({ lat: lat + 2 * ONE_HUNDRED_METRES_OF_LATITUDE, lng });
+  await reportPosition(app, { lat: lat + 2 * ONE_HUNDRED_METRES_OF_LATITUDE, lng });
   await app.waitForText("You've left the trail");
 }
 

@@ -21,6 +21,8 @@ import { selectProgress } from 'store/tracking';
 import createStyles from './styles';
 
 const SEGMENT_COUNT = 60;
+// The position dot must fit inside the chart at both ends.
+const SIDE_MARGIN = 8;
 const TOP_MARGIN = 6;
 const BOTTOM_MARGIN = 24;
 
@@ -48,10 +50,11 @@ function Chart({ profile, size: { width, height } }) {
   function getPoint(routeFraction) {
     const rise = profile.getHeightFraction(routeFraction) * (height - TOP_MARGIN - BOTTOM_MARGIN);
 
-    return [routeFraction * width, height - BOTTOM_MARGIN - rise];
+    return [SIDE_MARGIN + routeFraction * (width - 2 * SIDE_MARGIN), height - BOTTOM_MARGIN - rise];
   }
 
-  const linePath = getLinePath(times(SEGMENT_COUNT + 1, index => getPoint(index / SEGMENT_COUNT)));
+  const points = times(SEGMENT_COUNT + 1, index => getPoint(index / SEGMENT_COUNT));
+  const linePath = getLinePath([[0, points[0][1]], ...points, [width, points.at(-1)[1]]]);
 
   return (
     <>

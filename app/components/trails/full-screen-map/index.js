@@ -3,7 +3,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import HeroHeader from 'components/common/hero-header';
 import StatusBarScrim from 'components/common/status-bar-scrim';
-import OffRouteWarning from 'components/trails/off-route-warning';
 import ReturnTime from 'components/trails/return-time';
 import TrailHeading from 'components/trails/trail-heading';
 import TrailMap from 'components/trails/trail-map';
@@ -27,7 +26,6 @@ export default function FullScreenMap({ forest, trail }) {
       <HeroHeader />
       <TrailMap trail={trail} isFullScreen />
       {statusBarStyle === 'light' && <StatusBarScrim />}
-      <OffRouteWarning />
       <View style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
         <TrailHeading trail={trail} variant="section" />
         <ReturnTime forest={forest} trail={trail} />

@@ -1,7 +1,8 @@
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import BottomTray from 'components/common/bottom-tray';
 import Button from 'components/common/button';
@@ -11,7 +12,6 @@ import TrailMapButton from 'components/downloads/trail-map-button';
 import ForestImage from 'components/forest/forest-image';
 import NoticeList from 'components/forest/notice-list';
 import ElevationProfile from 'components/trails/elevation-profile';
-import OffRouteWarning from 'components/trails/off-route-warning';
 import ReturnTime from 'components/trails/return-time';
 import TrailDescription from 'components/trails/trail-description';
 import TrailFacts from 'components/trails/trail-facts';
@@ -29,12 +29,13 @@ import { useTheme } from 'hooks/useTheme';
 
 import createStyles from './styles';
 
-const MAP_HEIGHT_RATIO = 0.53;
+const MAP_HEIGHT_RATIO = 0.485;
 
 export default function TrailOverview({ forest, trail, banner, onOpenMap, onOpenLocation }) {
   const styles = useStyles(createStyles);
   const { statusBarStyle } = useTheme();
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const now = useNow();
   const route = useMemo(() => trail.route && prepareRoute(trail), [trail]);
   usePositionWatch(isGeoreferenced(trail));
@@ -43,13 +44,18 @@ export default function TrailOverview({ forest, trail, banner, onOpenMap, onOpen
     hero: (
       <>
         <TrailMap trail={trail} />
-        <OffRouteWarning />
+        <IconButton
+          icon={Maximize2}
+          label={t('trail.map.fullScreen')}
+          variant="floating"
+          style={[styles.fullScreenButton, { top: insets.top }]}
+          onPress={onOpenMap}
+        />
       </>
     ),
     heroHeightRatio: MAP_HEIGHT_RATIO,
     // A map image is pale in both colour schemes, so a light status bar needs the scrim of a photograph.
-    isPhoto: trail.mapFileUrl !== null && statusBarStyle === 'light',
-    actions: <IconButton icon={Maximize2} label={t('trail.map.fullScreen')} variant="floating" onPress={onOpenMap} />
+    isPhoto: trail.mapFileUrl !== null && statusBarStyle === 'light'
   };
   const photoHeroProps = {
     hero: <ForestImage forest={forest} isHero style={styles.photo} />,

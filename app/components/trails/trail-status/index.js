@@ -1,23 +1,33 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import Button from 'components/common/button';
+import Callout from 'components/common/callout';
 import Text from 'components/common/text';
 import { getTrailStatus } from 'helpers/trailStatus';
 import { useLivePosition } from 'hooks/useLivePosition';
 import { useRequestLocation } from 'hooks/useRequestLocation';
 import { useStyles } from 'hooks/useStyles';
 import { selectUnits } from 'store/settings';
-import { selectLocationStatus, selectProgress } from 'store/tracking';
+import { selectIsWalking, selectLocationStatus, selectProgress } from 'store/tracking';
 
 import createStyles from './styles';
 
 function PositionStatus({ trail }) {
+  const styles = useStyles(createStyles);
   const { position, now } = useLivePosition();
   const progress = useSelector(selectProgress);
+  const isWalking = useSelector(selectIsWalking);
   const units = useSelector(selectUnits);
-  const { label, color, detail } = getTrailStatus({ trail, position, progress, units, now });
+  const { label, color, detail } = getTrailStatus({ trail, position, progress, isWalking, units, now });
+
+  if (color === 'error') {
+    return (
+      <Callout accessible icon={TriangleAlert} tone="error" title={label} message={detail} style={styles.warning} />
+    );
+  }
 
   return (
     <Text variant="secondary">

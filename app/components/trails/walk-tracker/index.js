@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { isPositionStale } from 'helpers/positionQuality';
 import { usePlatform } from 'hooks/usePlatform';
 import { matchPosition, selectIsWalking, selectLivePosition, selectShouldWarnOffRoute, stopWalk } from 'store/tracking';
 
@@ -20,7 +21,7 @@ export default function WalkTracker({ route }) {
 
   // Starting or stopping a walk clears the progress, so the last fix is matched again.
   useEffect(() => {
-    if (position) {
+    if (position && !isPositionStale(position, new Date())) {
       dispatch(matchPosition(route, position));
     }
   }, [dispatch, route, position, isWalking]);
@@ -28,7 +29,7 @@ export default function WalkTracker({ route }) {
   useEffect(() => {
     if (shouldWarn) {
       vibration.vibrate();
-      AccessibilityInfo.announceForAccessibility(t('trail.offRouteWarning'));
+      AccessibilityInfo.announceForAccessibility(t('trail.status.offTrail'));
     }
   }, [shouldWarn, t, vibration]);
 

@@ -7,7 +7,7 @@ import IconButton from 'components/common/icon-button';
 import PositionMarker from 'components/trails/position-marker';
 import RecentreButton from 'components/trails/recentre-button';
 import RouteGrid from 'components/trails/route-grid';
-import { getMapLayout, projectPoint } from 'helpers/mapProjection';
+import { getGridLayout, getImageLayout, projectPoint } from 'helpers/mapProjection';
 import { useMapZoom } from 'hooks/useMapZoom';
 import { usePlatform } from 'hooks/usePlatform';
 import { useStyles } from 'hooks/useStyles';
@@ -20,12 +20,13 @@ const MAX_GRID_SCALE = 3;
 const MAX_INLINE_FILL_SCALE = 1.35;
 const MAX_FULL_SCREEN_FILL_SCALE = 1.75;
 
-export default function ZoomableMap({ trail, imageUri, viewSize, isFullScreen, onImageLoad, onImageError }) {
+/** Draws the route on a grid when `imageProps` is null. `children` are further buttons above the map's own. */
+export default function ZoomableMap({ trail, imageProps, viewSize, isFullScreen, children }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const { Image } = usePlatform().components;
 
-  const { size, fillScale, bounds } = getMapLayout(trail, viewSize);
+  const { size, fillScale, bounds } = imageProps ? getImageLayout(trail, viewSize) : getGridLayout(trail, viewSize);
   const maxFillScale = isFullScreen ? MAX_FULL_SCREEN_FILL_SCALE : MAX_INLINE_FILL_SCALE;
   const { zoomProps, scale, isZoomedIn, centreOnPoint, zoomOut } = useMapZoom(
     fillScale <= maxFillScale ? fillScale : 1
@@ -37,21 +38,13 @@ export default function ZoomableMap({ trail, imageUri, viewSize, isFullScreen, o
       <ResumableZoom
         {...zoomProps}
         extendGestures
-        maxScale={imageUri ? MAX_IMAGE_SCALE : MAX_GRID_SCALE}
+        maxScale={imageProps ? MAX_IMAGE_SCALE : MAX_GRID_SCALE}
         // Until an inline map is zoomed in, a drag on it scrolls the screen.
         panEnabled={isFullScreen || isZoomedIn}
       >
         <View style={size}>
-          {imageUri ? (
-            <Image
-              isFullResolution
-              uri={imageUri}
-              resizeMode="contain"
-              accessibilityLabel={label}
-              style={size}
-              onLoad={onImageLoad}
-              onError={onImageError}
-            />
+          {imageProps ? (
+            <Image {...imageProps} isFullResolution resizeMode="contain" accessibilityLabel={label} style={size} />
           ) : (
             <RouteGrid route={trail.route} bounds={bounds} size={size} label={label} />
           )}
@@ -59,6 +52,7 @@ export default function ZoomableMap({ trail, imageUri, viewSize, isFullScreen, o
         </View>
       </ResumableZoom>
       <View style={styles.controls}>
+        {children}
         {isZoomedIn && (
           <IconButton icon={ZoomOut} label={t('trail.map.zoomOut')} variant="floating" onPress={zoomOut} />
         )}
