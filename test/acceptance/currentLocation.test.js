@@ -1,0 +1,63 @@
+import { buildForest, buildForestAt, WHINLATTER_CAR_PARK } from '../factories';
+import { renderMap } from '../mapSteps';
+import { getScreen, pressButton } from '../renderApp';
+import { renderTrail } from '../renderTrail';
+
+const NORTH_OF_CAR_PARK = { lat: 54.614, lng: -3.22883, accuracyMetres: 8 };
+
+async function renderCurrentLocation(options) {
+  const app = await renderTrail({ position: NORTH_OF_CAR_PARK, ...options });
+  await app.setIsConnected(false);
+  await pressButton('Where am I?');
+
+  return app;
+}
+
+it.each([
+  ['the grid reference', NORTH_OF_CAR_PARK, 'NY 2073 2501'],
+  ['the distance and direction to the car park', NORTH_OF_CAR_PARK, '500 m south'],
+  ['arrival at the car park', WHINLATTER_CAR_PARK, "You're at the car park"],
+  [
+    'that a position is approximate',
+    { ...NORTH_OF_CAR_PARK, accuracyMetres: 2000 },
+    'This position is only approximate'
+  ],
+  ['that a position abroad has no grid reference', { lat: 48.86, lng: 2.35 }, 'Outside the National Grid']
+])('shows %s without a connection', async (_, position, expectedText) => {
+  await renderCurrentLocation({ position });
+
+  expect(getScreen().getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('names no car park for a forest that has not published one', async () => {
+  await renderCurrentLocation({ forest: { carParkLat: null, carParkLng: null } });
+
+  expect(getScreen().queryByText(/car park/)).toBeNull();
+});
+
+it('says what to tell 999 even when location is denied', async () => {
+  await renderCurrentLocation({ permission: 'denied' });
+
+  expect(getScreen().getByText(/^Call 999/)).toBeOnTheScreen();
+});
+
+it('shares the position with its time and accuracy', async () => {
+  const { platform } = await renderCurrentLocation({ now: '2027-01-12T14:20:00Z' });
+
+  await pressButton('Share my position');
+
+  expect(platform.sharing.shareText).toHaveBeenCalledWith({
+    title: 'My position',
+    message:
+      'My position at 14:20 (within 8 m):\nOS grid reference NY 2073 2501\nLatitude and longitude 54.61400, -3.22883'
+  });
+});
+
+it('leads to the nearest car park when opened from Map', async () => {
+  const distantForest = buildForestAt('Far Wood', { lat: 52, lng: -1 }, { carParkLat: 52, carParkLng: -1 });
+  await renderMap({ forests: [distantForest, buildForest()], position: NORTH_OF_CAR_PARK });
+
+  await pressButton('Where am I?');
+
+  expect(getScreen().getByText('Whinlatter car park')).toBeOnTheScreen();
+});

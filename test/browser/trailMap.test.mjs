@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import { afterEach, beforeEach, test } from 'node:test';
+
+import { openApp } from '../../dev/browser/openApp.mjs';
+import { setUpStack } from './setUpStack.mjs';
+
+const MAP_CENTRE = { x: 195, y: 220 };
+
+const environment = setUpStack();
+let app;
+
+beforeEach(async () => {
+  app = await openApp(environment.browser, environment.stack.previewUrl);
+  await app.pressButton(/Whinlatter/);
+  await app.pressButton('Beck and Larch Loop');
+});
+
+afterEach(() => app.close());
+
+/** Returns the dot's width on screen, and its centre as percentages of the map image. */
+async function measureDot() {
+  const dot = await app.screen.getByRole('img', { name: 'Your position' }).boundingBox();
+  const map = await app.screen.getByRole('img', { name: 'Map of Beck and Larch Loop' }).boundingBox();
+
+  return {
+    width: Math.round(dot.width),
+    xPercent: ((100 * (dot.x + dot.width / 2 - map.x)) / map.width).toFixed(1),
+    yPercent: ((100 * (dot.y + dot.height / 2 - map.y)) / map.height).toFixed(1)
+  };
+}
+
+async function pinchMap() {
+  const devTools = await app.page.context().newCDPSession(app.page);
+  const getTouchPoints = spread =>
+    [-spread, spread].map((offset, id) => ({ id, x: MAP_CENTRE.x + offset, y: MAP_CENTRE.y }));
+
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(30) });
+  for (let spread = 40; spread <= 120; spread += 10) {
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: getTouchPoints(spread) });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+const ZOOM_ACTIONS = {
+  'a pinch': pinchMap,
+  'a double tap': () => app.page.mouse.dblclick(MAP_CENTRE.x, MAP_CENTRE.y),
+  recentring: () => app.pressButton('Centre on my position')
+};
+
+for (const [actionName, zoomMap] of Object.entries(ZOOM_ACTIONS)) {
+  test(`the position dot keeps its size and its map feature after ${actionName}`, async () => {
+    const expectedDot = await measureDot();
+
+    await zoomMap();
+    await app.screen.getByRole('button', { name: 'Zoom out' }).waitFor();
+
+    assert.deepEqual(await measureDot(), expectedDot);
+  });
+}
