@@ -188,7 +188,7 @@ paths:
       - name: fileName
         in: path
         required: true
-        schema: { type: string, pattern: '^[0-9a-f]{64}\.(jpg|png)$' }
+        schema: { type: string, pattern: '^[0-9a-f]{32}\.(jpg|png)$' }
     head:
       operationId: getMediaFileHeaders
       responses:
@@ -196,7 +196,7 @@ paths:
     get:
       operationId: getMediaFile
       summary: A photo or trail map
-      description: A file is named after its SHA-256 and never changes, so it may be cached without limit.
+      description: A file is named after the first 32 digits of its SHA-256, so it may be cached without limit.
       parameters:
         - name: Range
           in: header

@@ -13,7 +13,7 @@ function readMediaFile(directory, fileName) {
   const bytes = fs.readFileSync(path.join(directory, fileName));
   const sha256 = createHash('sha256').update(bytes).digest('hex');
 
-  return { directory, fileName, url: `/media/${sha256}.jpg`, sizeBytes: bytes.length, sha256 };
+  return { directory, fileName, url: `/media/${sha256.slice(0, 32)}.jpg`, sizeBytes: bytes.length, sha256 };
 }
 
 const mediaFiles = IMAGE_DIRECTORIES.flatMap(directory =>

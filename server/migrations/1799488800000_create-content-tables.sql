@@ -23,7 +23,7 @@ CREATE TABLE media_files (
   size_bytes integer NOT NULL CHECK (size_bytes > 0),
   width_px integer NOT NULL CHECK (width_px > 0),
   height_px integer NOT NULL CHECK (height_px > 0),
-  url text NOT NULL GENERATED ALWAYS AS ('/media/' || sha256 || '.' || extension) STORED
+  url text NOT NULL GENERATED ALWAYS AS ('/media/' || left(sha256, 32) || '.' || extension) STORED
 );
 
 CREATE TABLE forests (
@@ -52,6 +52,9 @@ CREATE TABLE forests (
   updated_at timestamptz NOT NULL DEFAULT now(),
   CONSTRAINT forests_car_park_complete CHECK (num_nulls(car_park_lat, car_park_lng) IN (0, 2))
 );
+
+-- Finds the forests near a point without reading their long text columns.
+CREATE INDEX forests_position_index ON forests (lat, lng) INCLUDE (id);
 
 CREATE TABLE opening_rules (
   forest_id content_id NOT NULL REFERENCES forests DEFERRABLE,

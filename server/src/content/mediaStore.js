@@ -4,6 +4,9 @@ import { copyFile, mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promise
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
+// Matches media_files.url. The forest list has two file names a forest, and a hash does not compress.
+const PUBLIC_NAME_LENGTH = 32;
+
 /** Returns the directory of resized images, which the API serves. */
 export function getPublicDirectory(mediaDirectory) {
   return join(mediaDirectory, 'public');
@@ -16,6 +19,10 @@ export function getOriginalsDirectory(mediaDirectory) {
 
 export function hashBytes(bytes) {
   return createHash('sha256').update(bytes).digest('hex');
+}
+
+function getPublicFileName({ sha256, extension }) {
+  return `${sha256.slice(0, PUBLIC_NAME_LENGTH)}.${extension}`;
 }
 
 // The rename is atomic, so a file's name never promises a hash that its bytes lack.
@@ -39,7 +46,7 @@ export async function createMediaStage(mediaDirectory, storedMediaFiles) {
 
   const getOriginalPath = fileName => join(getOriginalsDirectory(mediaDirectory), fileName);
   const getImagePath = sha256 =>
-    join(getPublicDirectory(mediaDirectory), `${sha256}.${mediaFilesByHash.get(sha256).extension}`);
+    join(getPublicDirectory(mediaDirectory), getPublicFileName(mediaFilesByHash.get(sha256)));
 
   async function stageFile(targetPath, bytes) {
     if (!stagedPathsByTarget.has(targetPath)) {

@@ -48,7 +48,7 @@ describe('a photo', () => {
     await store.importFiles(buildPhotoFiles(SMALL_PNG));
 
     const { record, bytes } = await readPublicImage('forests', 'hero_sha256');
-    assert.deepEqual([record.url, record.size_bytes], [`/media/${hashBytes(bytes)}.jpg`, bytes.length]);
+    assert.deepEqual([record.url, record.size_bytes], [`/media/${hashBytes(bytes).slice(0, 32)}.jpg`, bytes.length]);
   });
 
   it('is rotated by its EXIF orientation', async () => {

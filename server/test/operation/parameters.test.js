@@ -35,7 +35,7 @@ const instant = fc.oneof(
 
 const PLAUSIBLE_VALUES = {
   forestId: fc.constantFrom('dalby', 'unknown'),
-  fileName: fc.stringMatching(/^[0-9a-f]{64}\.(jpg|png)$/),
+  fileName: fc.stringMatching(/^[0-9a-f]{32}\.(jpg|png)$/),
   from: instant,
   to: instant,
   category: fc.constantFrom('nature', 'run'),

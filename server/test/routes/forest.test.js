@@ -70,7 +70,7 @@ describe('GET /forests/:forestId', () => {
         stepFree: null,
         climbMetres: null,
         route: null,
-        mapFileUrl: `/media/${'a'.repeat(64)}.jpg`,
+        mapFileUrl: `/media/${'a'.repeat(32)}.jpg`,
         mapWidthPx: 800,
         mapHeightPx: 600,
         mapBounds: { n: 54.3, s: 54.2, e: -0.6, w: -0.7 },
@@ -104,7 +104,7 @@ describe('GET /forests/:forestId', () => {
     await insertTrail(pool, { id: 'red', map_sha256: sha256 });
     await insertTrail(pool, { id: 'blue', map_sha256: sha256 });
 
-    assert.deepEqual((await getForest()).files, [{ url: `/media/${sha256}.jpg`, sizeBytes: 1000, sha256 }]);
+    assert.deepEqual((await getForest()).files, [{ url: `/media/${'a'.repeat(32)}.jpg`, sizeBytes: 1000, sha256 }]);
   });
 
   it('lists the events from now to 60 days ahead', async () => {

@@ -7,12 +7,12 @@ import supertest from 'supertest';
 import { getPublicDirectory } from '../../src/content/mediaStore.js';
 import { setUpStorage, startApi } from '../helpers/api.js';
 
-const SHA256 = 'a'.repeat(64);
-const MAP_URL = `/media/${SHA256}.png`;
+const CONTENT_HASH = 'a'.repeat(32);
+const MAP_URL = `/media/${CONTENT_HASH}.png`;
 
 const storage = await setUpStorage();
 await fs.mkdir(getPublicDirectory(storage.mediaDirectory));
-await fs.writeFile(path.join(getPublicDirectory(storage.mediaDirectory), `${SHA256}.png`), '0123456789');
+await fs.writeFile(path.join(getPublicDirectory(storage.mediaDirectory), `${CONTENT_HASH}.png`), '0123456789');
 await fs.writeFile(path.join(storage.mediaDirectory, 'private.png'), 'private');
 
 describe('GET /media/:fileName', () => {
@@ -41,7 +41,7 @@ describe('GET /media/:fileName', () => {
   it('accepts the content hash in If-Range', async () => {
     await api
       .get(MAP_URL)
-      .set({ Range: 'bytes=4-', 'If-Range': `"${SHA256}"` })
+      .set({ Range: 'bytes=4-', 'If-Range': `"${CONTENT_HASH}"` })
       .expect(206);
   });
 
@@ -58,7 +58,7 @@ describe('GET /media/:fileName', () => {
   });
 
   it('answers 404 for an unknown file', async () => {
-    await api.get(`/media/${'b'.repeat(64)}.png`).expect(404);
+    await api.get(`/media/${'b'.repeat(32)}.png`).expect(404);
   });
 
   it('refuses a path outside the public directory', async () => {
