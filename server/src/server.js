@@ -8,7 +8,8 @@ import { createPool } from './database/pool.js';
 import { createFeedCache } from './feeds/feedCache.js';
 import { drainServer } from './http/drainServer.js';
 
-// With the pool's connection timeout, this stays below the 10 s after which the app gives up.
+// Their sum stays below the app's request timeout of 10 s.
+const CONNECTION_TIMEOUT_MS = 3000;
 const STATEMENT_TIMEOUT_MS = 5000;
 
 // Longer than the usual 60 s of a load balancer, which otherwise reuses a connection that is being closed.
@@ -17,7 +18,11 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 async function runServer() {
   const config = loadConfig();
   const logger = pino();
-  const pool = createPool(config.databaseUrl, { statementTimeoutMs: STATEMENT_TIMEOUT_MS, logger });
+  const pool = createPool(config.databaseUrl, {
+    connectionTimeoutMs: CONNECTION_TIMEOUT_MS,
+    statementTimeoutMs: STATEMENT_TIMEOUT_MS,
+    logger
+  });
   const feedCache = createFeedCache({ pool, logger });
   const app = createApp({ pool, config, logger, feedCache });
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);

@@ -1,15 +1,18 @@
 import pg from 'pg';
 
-const CONNECTION_TIMEOUT_MS = 3000;
+const DEFAULT_CONNECTION_TIMEOUT_MS = 30_000;
 const QUERY_TIMEOUT_MARGIN_MS = 1000;
 
 /**
  * Creates a connection pool. Queries have no time limit unless statementTimeoutMs is given.
  */
-export function createPool(databaseUrl, { statementTimeoutMs, logger } = {}) {
+export function createPool(
+  databaseUrl,
+  { connectionTimeoutMs = DEFAULT_CONNECTION_TIMEOUT_MS, statementTimeoutMs, logger } = {}
+) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionTimeoutMillis: connectionTimeoutMs,
     statement_timeout: statementTimeoutMs,
     // PostgreSQL enforces statement_timeout; query_timeout covers a connection that no longer answers at all.
     query_timeout: statementTimeoutMs && statementTimeoutMs + QUERY_TIMEOUT_MARGIN_MS

@@ -5,7 +5,7 @@ import { ProviderError } from './providers/request.js';
 import { selectCacheEntry } from './queries.js';
 import { refreshSource } from './refreshSource.js';
 
-// Half of the 10 s after which the app gives up.
+// Half of the app's request timeout.
 const WAIT_TIMEOUT_MS = 5000;
 
 // Covers all pages. A refresh outlives the request that started it, so a slow provider still fills the cache.

@@ -13,6 +13,9 @@ import { createTestDatabase } from './database.js';
 
 const START_TIME = '2027-03-01T12:00:00Z';
 
+// A slow machine must not turn a feed's first response into a 503.
+const FEED_WAIT_TIMEOUT_MS = 60_000;
+
 /**
  * Creates a database and a media directory that last until the end of the test file.
  */
@@ -42,7 +45,7 @@ export async function startApi(
   const logLines = [];
   const logger = pino({}, { write: line => logLines.push(line) });
   const clock = { now: () => nowMs };
-  const feedCache = createFeedCache({ pool, logger, clock, ...feedTimeouts });
+  const feedCache = createFeedCache({ pool, logger, clock, waitTimeoutMs: FEED_WAIT_TIMEOUT_MS, ...feedTimeouts });
 
   const server = createApp({
     pool,

@@ -7,7 +7,7 @@ import { startDatabaseProxy } from '../helpers/databaseProxy.js';
 import { lockTable, waitForBlockedStatement } from '../helpers/locks.js';
 import { insertForest } from '../helpers/records.js';
 
-const STATEMENT_TIMEOUT_MS = 1500;
+const STATEMENT_TIMEOUT_MS = 3000;
 
 const DATABASE_ROUTES = [
   '/forests',
@@ -25,16 +25,18 @@ await insertForest(storage.pool);
 let proxy;
 let api;
 
-beforeEach(async testContext => {
+async function startProxiedApi(testContext, poolOptions) {
   proxy = await startDatabaseProxy(testContext, storage.databaseUrl);
 
-  const pool = createPool(proxy.databaseUrl, { statementTimeoutMs: STATEMENT_TIMEOUT_MS });
+  const pool = createPool(proxy.databaseUrl, poolOptions);
   testContext.after(() => pool.end());
 
   api = await startApi(testContext, { ...storage, pool });
-});
+}
 
 describe('when the database becomes unreachable', () => {
+  beforeEach(testContext => startProxiedApi(testContext));
+
   for (const url of DATABASE_ROUTES) {
     it(`answers ${url} with 503, although it answered 2 s earlier`, async () => {
       await api.get(url).expect(200);
@@ -61,6 +63,8 @@ describe('when the database becomes unreachable', () => {
 });
 
 describe('a query in progress', () => {
+  beforeEach(testContext => startProxiedApi(testContext));
+
   it('gives 503 when its connection breaks', async testContext => {
     await lockTable(testContext, storage.pool, 'events', 'ACCESS EXCLUSIVE');
 
@@ -79,6 +83,10 @@ describe('a query in progress', () => {
       waitForBlockedStatement(storage.pool).then(terminateConnection)
     ]);
   });
+});
+
+describe('a slow query', () => {
+  beforeEach(testContext => startProxiedApi(testContext, { statementTimeoutMs: STATEMENT_TIMEOUT_MS }));
 
   it('is cancelled by PostgreSQL at the statement timeout', async testContext => {
     await lockTable(testContext, storage.pool, 'events', 'ACCESS EXCLUSIVE');
@@ -88,7 +96,7 @@ describe('a query in progress', () => {
     assert.match(api.logLines.join(), /canceling statement due to statement timeout/);
   });
 
-  it('gives up a connection that stays open but never answers', async () => {
+  it('times out on a stalled connection, which the pool replaces', async () => {
     await api.get('/events').expect(200);
 
     proxy.stallOpenConnections();
