@@ -53,15 +53,16 @@ describe('any cell text', () => {
     it(`in ${table.fileName} is imported or reported, and never crashes the import`, async () => {
       const columnNames = Object.keys(table.columns);
       const replacements = fc.dictionary(fc.constantFrom(...columnNames), cellText, { minKeys: 1, maxKeys: 3 });
+      const headers = fc.subarray(columnNames, { minLength: columnNames.length - 1 });
 
       await fc.assert(
-        fc.asyncProperty(replacements, async cells => {
-          const row = columnNames.map(columnName => cells[columnName] ?? validCells[columnName]);
-          const files = { 'forests.csv': FORESTS_CSV, [table.fileName]: [columnNames.join(), row.join()] };
+        fc.asyncProperty(replacements, headers, async (cells, header) => {
+          const row = header.map(columnName => cells[columnName] ?? validCells[columnName]);
+          const files = { 'forests.csv': FORESTS_CSV, [table.fileName]: [header.join(), row.join()] };
 
           await store.importFiles(files).catch(error => assert.equal(error.name, 'ContentError', error.stack));
         }),
-        { seed: 4, numRuns: 30 }
+        { seed: 4, numRuns: 50 }
       );
     });
   }

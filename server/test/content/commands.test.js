@@ -1,24 +1,13 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { describe, it } from 'node:test';
-import { promisify } from 'node:util';
 
 import { SERVER_DIRECTORY } from '../../src/config.js';
+import { runScript } from '../helpers/commands.js';
 import { FORESTS_CSV, setUpContentStore } from '../helpers/content.js';
 
 const store = await setUpContentStore();
-
-function runScript(scriptName, scriptArguments, environment = {}) {
-  return promisify(execFile)(
-    process.execPath,
-    [path.join(SERVER_DIRECTORY, 'src/cli', scriptName), ...scriptArguments],
-    {
-      env: { ...process.env, DATABASE_URL: store.databaseUrl, MEDIA_DIRECTORY: store.mediaDirectory, ...environment }
-    }
-  );
-}
 
 describe('content:import', () => {
   it('lists what would be added, changed and removed with --dry-run', async () => {
@@ -27,7 +16,7 @@ describe('content:import', () => {
       'forests.csv': ['id,name,lat,lng', 'dalby,Dalby Woods,54.28,-0.69', 'kielder,Kielder,55.23,-2.58']
     });
 
-    const { stdout } = await runScript('importContent.js', [directory, '--dry-run', '--prune']);
+    const { stdout } = await runScript(store, 'importContent.js', [directory, '--dry-run', '--prune']);
 
     assert.deepEqual(stdout.trimEnd().split('\n'), [
       'forests: 1 added, 1 changed, 1 removed',
@@ -41,7 +30,7 @@ describe('content:import', () => {
   it('publishes nothing when npm has consumed --dry-run', async () => {
     const directory = await store.writeDirectory({ 'forests.csv': FORESTS_CSV });
 
-    await runScript('importContent.js', [directory], { npm_config_dry_run: 'true' });
+    await runScript(store, 'importContent.js', [directory], { npm_config_dry_run: 'true' });
 
     assert.deepEqual(await store.selectRows('SELECT id FROM forests'), []);
   });
@@ -49,7 +38,7 @@ describe('content:import', () => {
   it('prints the problems and exits with code 1', async () => {
     const directory = await store.writeDirectory({ 'forests.csv': ['id,name,lat,lng', 'dalby,,54.28,-0.69'] });
 
-    await assert.rejects(runScript('importContent.js', [directory]), {
+    await assert.rejects(runScript(store, 'importContent.js', [directory]), {
       code: 1,
       stderr: /forests.csv row 2: name is blank and is required\nProblems found: 1. Nothing was published.\n$/
     });
@@ -58,7 +47,7 @@ describe('content:import', () => {
   it('prints the warnings of a refused import', async () => {
     const directory = await store.writeDirectory({ 'forest.csv': FORESTS_CSV });
 
-    await assert.rejects(runScript('importContent.js', [directory]), {
+    await assert.rejects(runScript(store, 'importContent.js', [directory]), {
       stderr: /Warning: forest.csv: the file is ignored/
     });
   });
@@ -68,7 +57,7 @@ describe('content:export', () => {
   it('writes header-only files from an empty store', async () => {
     const directory = await store.writeDirectory({});
 
-    await runScript('exportContent.js', [directory]);
+    await runScript(store, 'exportContent.js', [directory]);
 
     assert.equal(
       await fs.readFile(path.join(directory, 'notices.csv'), 'utf8'),
@@ -82,7 +71,7 @@ describe('trees:export', () => {
     await store.importDirectory(path.join(SERVER_DIRECTORY, 'data'));
     const outputPath = path.join(await store.writeDirectory({}), 'trees.json');
 
-    await runScript('exportTrees.js', [outputPath]);
+    await runScript(store, 'exportTrees.js', [outputPath]);
 
     assert.equal(JSON.parse(await fs.readFile(outputPath, 'utf8')).length, 60);
   });

@@ -53,12 +53,12 @@ async function selectContentAndVersions() {
 }
 
 async function assertExportRestores(files) {
-  await store.clear();
+  await store.clearContent();
   await store.importFiles(files);
   const expected = await selectContentAndVersions();
   const directory = await exportToNewDirectory();
 
-  await store.clear();
+  await store.clearContent();
   await store.importDirectory(directory);
 
   assert.deepEqual(await selectContentAndVersions(), expected);

@@ -1,11 +1,9 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
 import { beforeEach, describe, it } from 'node:test';
-import { promisify } from 'node:util';
 
-import { SERVER_DIRECTORY } from '../../src/config.js';
 import { deleteBlock, insertBlock, parseBlockTarget } from '../../src/feeds/blocklist.js';
 import { setUpStorage } from '../helpers/api.js';
+import { runScript } from '../helpers/commands.js';
 import { buildRss, buildRssItem, buildStatus, buildStatuses } from '../helpers/feedProvider.js';
 import { REFRESH_INTERVAL_MS, setUpFeeds } from '../helpers/feeds.js';
 
@@ -71,17 +69,19 @@ describe('a block', () => {
 
 describe('feeds:blocklist', () => {
   function runBlocklistCommand(...commandArguments) {
-    return promisify(execFile)(process.execPath, ['src/cli/editBlocklist.js', ...commandArguments], {
-      cwd: SERVER_DIRECTORY,
-      env: { ...process.env, DATABASE_URL: databaseUrl }
-    });
+    return runScript(storage, 'editBlocklist.js', commandArguments);
   }
 
-  it('adds a block and counts the posts that it hides', async () => {
+  it('adds a block', async () => {
+    await runBlocklistCommand('add', '@Robin');
+
+    assert.deepEqual(await api.getPhotoIds(), ['3']);
+  });
+
+  it('counts the posts that a new block hides', async () => {
     const { stdout } = await runBlocklistCommand('add', '@Robin');
 
     assert.equal(stdout, 'Blocked @robin. Cached posts hidden: 2.\n');
-    assert.deepEqual(await api.getPhotoIds(), ['3']);
   });
 
   it('warns when a block matches no post', async () => {

@@ -6,8 +6,8 @@ import { after, beforeEach } from 'node:test';
 
 import { importContent } from '../../src/content/importContent.js';
 import { ContentError } from '../../src/content/problems.js';
-import { TABLES } from '../../src/content/tables/index.js';
 import { createTestDatabase } from './database.js';
+import { deleteContent } from './records.js';
 
 export const FORESTS_CSV = ['id,name,lat,lng', 'dalby,Dalby Forest,54.28,-0.69', 'grizedale,Grizedale,54.34,-3.02'];
 
@@ -20,10 +20,9 @@ export async function setUpContentStore() {
   const rootDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'spinney-content-'));
   const mediaDirectory = path.join(rootDirectory, 'media');
 
-  async function clear() {
-    const deleteStatements = TABLES.toReversed().map(table => `DELETE FROM ${table.name};`);
-
-    await pool.query(`${deleteStatements.join('')} DELETE FROM media_files; UPDATE content_revision SET revision = 0`);
+  async function clearContent() {
+    await deleteContent(pool);
+    await pool.query('UPDATE content_revision SET revision = 0');
     await fs.rm(mediaDirectory, { recursive: true, force: true });
   }
 
@@ -51,7 +50,7 @@ export async function setUpContentStore() {
 
   const selectRows = async sql => (await pool.query(sql)).rows;
 
-  beforeEach(clear);
+  beforeEach(clearContent);
   after(async () => {
     await dropDatabase();
     await fs.rm(rootDirectory, { recursive: true });
@@ -61,7 +60,7 @@ export async function setUpContentStore() {
     pool,
     databaseUrl,
     mediaDirectory,
-    clear,
+    clearContent,
     writeDirectory,
     importDirectory,
     importFiles,

@@ -1,3 +1,15 @@
+// A table precedes the tables that it refers to.
+const CONTENT_TABLES = [
+  'trees',
+  'notices',
+  'accommodation',
+  'events',
+  'trails',
+  'opening_rules',
+  'forests',
+  'media_files'
+];
+
 async function insertRow(database, table, row) {
   const placeholders = Object.keys(row).map((column, index) => `$${index + 1}`);
 
@@ -5,9 +17,7 @@ async function insertRow(database, table, row) {
 }
 
 export async function deleteContent(database) {
-  for (const table of ['notices', 'accommodation', 'events', 'trails', 'opening_rules', 'forests', 'media_files']) {
-    await database.query(`DELETE FROM ${table}`);
-  }
+  await database.query(CONTENT_TABLES.map(table => `DELETE FROM ${table}`).join(';'));
 }
 
 export function insertForest(database, columns) {

@@ -1,30 +1,20 @@
 import assert from 'node:assert/strict';
-import fs from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
 import { beforeEach, describe, it } from 'node:test';
 
-import { importContent } from '../../src/content/importContent.js';
-import { setUpStorage, startApi } from '../helpers/api.js';
+import { startApi } from '../helpers/api.js';
+import { setUpContentStore } from '../helpers/content.js';
 import { lockTable, waitForBlockedStatement } from '../helpers/locks.js';
 
-const storage = await setUpStorage();
+const store = await setUpContentStore();
 let api;
 
 // Gives the forest, its trail and its event the same name, so that a response that mixes two imports shows it.
-async function importEdition(name) {
-  const contentDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'spinney-content-'));
-  const files = {
+function importRecordsNamed(name) {
+  return store.importFiles({
     'forests.csv': `id,name,lat,lng\ndalby,${name},54.28,-0.69`,
     'trails.csv': `id,forest_id,name,grade,length_km\nbeck,dalby,${name},easy,3`,
     'events.csv': `id,forest_id,title,category,starts_at,ends_at\nowl,dalby,${name},walk,2027-03-02 18:00,2027-03-02 20:00`
-  };
-
-  for (const [fileName, text] of Object.entries(files)) {
-    await fs.writeFile(path.join(contentDirectory, fileName), text);
-  }
-
-  await importContent({ ...storage, contentDirectory }).finally(() => fs.rm(contentDirectory, { recursive: true }));
+  });
 }
 
 async function getNames() {
@@ -35,15 +25,15 @@ async function getNames() {
 
 describe('a content import', () => {
   beforeEach(async testContext => {
-    await importEdition('Old');
-    api = await startApi(testContext, storage);
+    await importRecordsNamed('Old');
+    api = await startApi(testContext, store);
   });
 
   it('is invisible until it commits', async testContext => {
     // The import's last statement updates this table.
-    const releaseLock = await lockTable(testContext, storage.pool, 'content_revision', 'SHARE');
-    const pendingImport = importEdition('New');
-    await waitForBlockedStatement(storage.pool);
+    const releaseLock = await lockTable(testContext, store.pool, 'content_revision', 'SHARE');
+    const pendingImport = importRecordsNamed('New');
+    await waitForBlockedStatement(store.pool);
 
     const names = await getNames();
     await releaseLock();
@@ -55,7 +45,7 @@ describe('a content import', () => {
   it('replaces a cached response within 2 s', async () => {
     await getNames();
 
-    await importEdition('New');
+    await importRecordsNamed('New');
     api.advanceClock(2000);
 
     assert.deepEqual(await getNames(), ['New', 'New', 'New']);
@@ -66,7 +56,7 @@ describe('a content import', () => {
 
     async function importRepeatedly() {
       for (let index = 0; index < 15; index++) {
-        await importEdition(`Edition ${index}`);
+        await importRecordsNamed(`Version ${index}`);
       }
     }
 
