@@ -55,7 +55,7 @@ describe('the problem list', () => {
     });
 
     assert.deepEqual(problems, [
-      'forests.csv: the file has an unmatched quotation mark in row 2; enclose the cell in quotation marks and double any inside it',
+      'forests.csv: the file has a misplaced quotation mark in row 2; enclose the cell in quotation marks and double any inside it',
       'trails.csv row 2: gpx_file "loop.gpx" does not exist; check its spelling and letter case'
     ]);
   });

@@ -124,7 +124,7 @@ describe('a spreadsheet file', () => {
     ['a missing required column', ['id,name,lat'], /row 1: column lng is missing/],
     ['a record above the header', [DALBY_ROW, HEADER], /row 1: the row is above the header in row 2/],
     ['more cells than columns', [HEADER, `${DALBY_ROW},extra`], /row 2: "extra" is in a column without a name/],
-    ['an unclosed quotation mark', [HEADER, DALBY_ROW, 'a,"Alice,54,-1'], /unmatched quotation mark in row 3/],
+    ['an unclosed quotation mark', [HEADER, DALBY_ROW, 'a,"Alice,54,-1'], /misplaced quotation mark in row 3/],
     ['100,001 rows', [HEADER, ...Array(100_000).fill(DALBY_ROW)], /more than the limit of 100000 rows/]
   ]) {
     it(`is refused for ${description}`, async () => {
@@ -137,6 +137,12 @@ describe('a spreadsheet file', () => {
     await fs.truncate(path.join(directory, 'forests.csv'), 50_000_001);
 
     await assert.rejects(store.importDirectory(directory), /forests.csv: the file is 50.1 MB; the limit is 50 MB/);
+  });
+
+  it('is named when it cannot be read', async () => {
+    assert.deepEqual(await store.getImportProblems({ 'forests.csv/Sheet 1.csv': FORESTS_CSV }), [
+      'forests.csv: the file is not a regular file'
+    ]);
   });
 
   it('is required in the content directory', async () => {

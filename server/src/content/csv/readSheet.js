@@ -1,8 +1,8 @@
-import { readFile, stat } from 'node:fs/promises';
 import { CsvError, parse } from 'csv-parse/sync';
 
 import { findKeyword } from '../cells/keywords.js';
-import { formatMegabytes, MAX_CSV_BYTES, MAX_CSV_ROW_COUNT } from '../limits.js';
+import { readInputFile } from '../inputFiles.js';
+import { MAX_CSV_BYTES, MAX_CSV_ROW_COUNT } from '../limits.js';
 import { InputError } from '../problems.js';
 
 const DELIMITERS = [',', ';', '\t'];
@@ -10,13 +10,7 @@ const HEADER_SEARCH_ROW_COUNT = 20;
 const MIN_HEADER_MATCH_COUNT = 2;
 const PARSE_OPTIONS = { record_delimiter: ['\r\n', '\n', '\r'], relax_column_count: true, trim: true };
 
-async function readText(path) {
-  const { size } = await stat(path);
-  if (size > MAX_CSV_BYTES) {
-    throw new InputError(`is ${formatMegabytes(size)}; the limit is ${formatMegabytes(MAX_CSV_BYTES)}`);
-  }
-
-  const bytes = await readFile(path);
+function decodeText(bytes) {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
@@ -35,7 +29,7 @@ function parseRows(text, options) {
     }
 
     throw new InputError(
-      `has an unmatched quotation mark in row ${error.records + 1}; enclose the cell in quotation marks and double any inside it`
+      `has a misplaced quotation mark in row ${error.records + 1}; enclose the cell in quotation marks and double any inside it`
     );
   }
 }
@@ -56,7 +50,7 @@ function findDelimiter(text, columnNames) {
  * shows it. The header is the first row that holds some of `columnNames`. Blank rows are dropped.
  */
 export async function readSheet(path, columnNames) {
-  const text = await readText(path);
+  const text = decodeText(await readInputFile(path, MAX_CSV_BYTES));
   const delimiter = findDelimiter(text, columnNames);
 
   const records = delimiter ? parseRows(text, { delimiter, to: MAX_CSV_ROW_COUNT + 1 }) : [];

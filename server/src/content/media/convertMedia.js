@@ -3,10 +3,10 @@ import { group } from 'd3-array';
 import pick from 'lodash/pick.js';
 import pMap from 'p-map';
 
+import { readInputFile, resolveMediaPath } from '../inputFiles.js';
 import { hashBytes } from '../mediaStore.js';
 import { describeCell, getInputErrorMessage } from '../problems.js';
 import { listRecords } from '../records.js';
-import { readMediaFile } from './readMediaFile.js';
 
 // sharp runs on libuv's thread pool, which has four threads.
 const CONVERSION_CONCURRENCY = 4;
@@ -41,7 +41,7 @@ function isPublished(record, { columnName, mediaType }, stage) {
 
 async function convertFile(job, { contentDirectory, stage, warnings }) {
   const { path, rows, columnName, mediaType, storedRecordsByHash } = job;
-  const bytes = await readMediaFile(contentDirectory, path, mediaType.maxSizeBytes);
+  const bytes = await readInputFile(await resolveMediaPath(contentDirectory, path), mediaType.maxSizeBytes);
   const sha256 = hashBytes(bytes);
 
   // Besides saving time, reuse keeps content versions stable when a new sharp release encodes differently.
