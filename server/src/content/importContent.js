@@ -12,7 +12,7 @@ import { TABLES } from './tables/index.js';
 async function buildContent(files, context) {
   const { storedContent, shouldPrune, errors, warnings } = context;
 
-  files.forEach(file => completeRows(file, storedContent, shouldPrune));
+  files.forEach(file => completeRows(file, storedContent));
   await convertMedia(files, context);
 
   const content = mergeContent(storedContent, files, shouldPrune);

@@ -2,13 +2,10 @@ import pick from 'lodash/pick.js';
 
 import { indexRecords } from './records.js';
 
-/** Gives each row a value for the columns that its file leaves out: the stored value, or a blank when pruning. */
-export function completeRows({ table, rows }, storedContent, shouldPrune) {
-  const keepsStoredValues = !shouldPrune && table.keyColumn === 'id';
-
+/** Gives each row a value for the columns that its file leaves out: the stored record's value, or else a blank. */
+export function completeRows({ table, rows }, storedContent) {
   for (const row of rows) {
-    const storedRecords = keepsStoredValues ? storedContent[table.name].get(row.values.id) : undefined;
-    const [storedValues] = table.toRowValues(storedRecords ?? []);
+    const [storedValues] = table.toRowValues(storedContent[table.name].get(row.values.id) ?? []);
 
     row.values = { ...table.blankValues, ...storedValues, ...row.values };
   }

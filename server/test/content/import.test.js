@@ -46,7 +46,7 @@ describe('an import', () => {
 
   for (const [title, secondFile, options, expectedRegion] of [
     ['keeps the value of a column that the file leaves out', FORESTS_CSV.slice(0, 2), {}, 'Yorkshire'],
-    ['clears a column that the file leaves out when pruning', FORESTS_CSV.slice(0, 2), { shouldPrune: true }, null],
+    ['keeps the value of an absent column when pruning', FORESTS_CSV.slice(0, 2), { shouldPrune: true }, 'Yorkshire'],
     ['clears the value of a blank cell', ['id,name,lat,lng,region', 'dalby,Dalby,54.28,-0.69,'], {}, null]
   ]) {
     it(title, async () => {
