@@ -1,26 +1,19 @@
-import { parseArgs } from 'node:util';
-
 import { importContent } from '../content/importContent.js';
 import { ContentError } from '../content/problems.js';
-import { resolveArgumentPath, runCommand } from './runCommand.js';
+import { parsePathArguments } from './arguments.js';
+import { runCommand } from './runCommand.js';
 
-const USAGE = 'Usage: npm run content:import -- DIRECTORY [--dry-run] [--prune]';
+const USAGE = 'npm run content:import -- DIRECTORY [--dry-run] [--prune]';
 const PROGRESS_INTERVAL_MS = 1000;
 
 function parseArguments() {
-  const { values, positionals } = parseArgs({
-    options: { 'dry-run': { type: 'boolean' }, prune: { type: 'boolean' } },
-    allowPositionals: true
-  });
-  if (positionals.length !== 1) {
-    throw new Error(USAGE);
-  }
+  const { resolvedPath, flags } = parsePathArguments(USAGE, ['dry-run', 'prune']);
 
   return {
-    contentDirectory: resolveArgumentPath(positionals[0]),
+    contentDirectory: resolvedPath,
     // When the "--" is forgotten, npm takes --dry-run for itself and still runs the script.
-    isDryRun: values['dry-run'] || process.env.npm_config_dry_run === 'true',
-    shouldPrune: values.prune
+    isDryRun: flags['dry-run'] || process.env.npm_config_dry_run === 'true',
+    shouldPrune: flags.prune
   };
 }
 

@@ -2,7 +2,8 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { importGazetteer } from '../gazetteer/importGazetteer.js';
-import { resolveArgumentPath, runCommand } from './runCommand.js';
+import { resolveArgumentPath } from './arguments.js';
+import { runCommand } from './runCommand.js';
 
 await runCommand(async ({ pool }) => {
   const { positionals } = parseArgs({ allowPositionals: true });

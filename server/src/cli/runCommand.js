@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import { loadConfig } from '../config.js';
 import { isDatabaseUnavailableError } from '../database/errors.js';
 import { createPool } from '../database/pool.js';
@@ -34,11 +32,4 @@ export async function runCommand(command) {
   } finally {
     await pool?.end();
   }
-}
-
-/**
- * Resolves a path against the directory in which npm was called, because npm runs scripts in server/.
- */
-export function resolveArgumentPath(argumentPath) {
-  return path.resolve(process.env.INIT_CWD ?? '.', argumentPath);
 }

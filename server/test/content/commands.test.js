@@ -44,6 +44,12 @@ describe('content:import', () => {
     });
   });
 
+  it('prints its usage instead of publishing when a flag is mistyped', async () => {
+    const directory = await store.writeDirectory({ 'forests.csv': FORESTS_CSV });
+
+    await assert.rejects(runScript(store, 'importContent.js', [directory, '--dryrun']), { code: 1, stderr: /^Usage:/ });
+  });
+
   it('prints the warnings of a refused import', async () => {
     const directory = await store.writeDirectory({ 'forest.csv': FORESTS_CSV });
 
