@@ -10,7 +10,7 @@ export const ACCESS_TOKEN = 'fake-feed-provider-token';
 const DEFAULT_PAGE_SIZE = 20;
 const MAX_PAGE_SIZE = 40;
 
-const BUSY_HASHTAG = 'whinlatterforest';
+const PAGINATED_HASHTAG = 'whinlatterforest';
 const UNUSED_HASHTAGS = ['cogramoss', 'savernakeforest'];
 
 // Each pass through the photos uses the next crop.
@@ -32,8 +32,8 @@ const HANDLES = [
   'ash@example.com'
 ];
 
-function getTimelineShape(hashtag) {
-  if (hashtag === BUSY_HASHTAG) {
+function getTimelineParameters(hashtag) {
+  if (hashtag === PAGINATED_HASHTAG) {
     return { seed: 0, statusCount: 90, intervalHours: 11 };
   }
 
@@ -43,7 +43,7 @@ function getTimelineShape(hashtag) {
 }
 
 function buildStatuses(providerUrl, hashtag) {
-  const { seed, statusCount, intervalHours } = getTimelineShape(hashtag);
+  const { seed, statusCount, intervalHours } = getTimelineParameters(hashtag);
 
   return Array.from({ length: statusCount }, (_, index) => {
     const id = String((seed + 1) * 1000 - index);

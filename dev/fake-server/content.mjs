@@ -1,8 +1,22 @@
 import { distance } from '@turf/distance';
+import omit from 'lodash/omit.js';
 
 import { findMediaFile, readFixture } from './fixtures.mjs';
 
 const DEFAULT_EVENT_LIMIT = 50;
+const DETAIL_FIELDS = [
+  'postcode',
+  'summary',
+  'openingNote',
+  'parkingNote',
+  'hashtag',
+  'updatedAt',
+  'contentVersion',
+  'trails',
+  'events',
+  'notices',
+  'files'
+];
 
 function getDistanceKm(record, { lat, lng }) {
   return lat && lng ? distance([record.lng, record.lat], [Number(lng), Number(lat)]) : 0;
@@ -33,9 +47,9 @@ export function listAccommodation(query) {
 }
 
 export function listPlaces(searchText) {
-  const normalise = text => text.toLowerCase().replaceAll(' ', '');
+  const getSearchKey = text => text.toLowerCase().replaceAll(' ', '');
 
-  return readFixture('places').filter(place => normalise(place.name).startsWith(normalise(searchText)));
+  return readFixture('places').filter(place => getSearchKey(place.name).startsWith(getSearchKey(searchText)));
 }
 
 function buildForest(forest, contentVersion) {
@@ -71,8 +85,5 @@ export function listForests(contentVersion) {
 }
 
 export function summariseForest(forest) {
-  const { postcode, summary, openingNote, parkingNote, hashtag, updatedAt, ...otherFields } = forest;
-  const { contentVersion, trails, events, notices, files, ...summaryFields } = otherFields;
-
-  return summaryFields;
+  return omit(forest, DETAIL_FIELDS);
 }
