@@ -29,6 +29,7 @@ export function createScreenTracker(navigation) {
 
   return {
     hasAppeared: componentId => visibilityByComponentId.has(componentId),
+    isCovered: componentId => visibilityByComponentId.get(componentId) === false,
     isVisible: componentId => isInForeground && visibilityByComponentId.get(componentId) === true,
     subscribe(listener) {
       listeners.add(listener);
