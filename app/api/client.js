@@ -7,6 +7,10 @@ import { SECOND_MS } from 'config/constants';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
+function hasContentVersion(data) {
+  return typeof data?.contentVersion === 'string';
+}
+
 export function createApiClient(baseUrl) {
   /** @type {import('openapi-fetch').Client<Paths>} */
   const client = createClient({ baseUrl });
@@ -24,7 +28,7 @@ export function createApiClient(baseUrl) {
     }
   }
 
-  async function getJson(path, params) {
+  async function getJson(path, params, isExpectedBody) {
     const { data, response } = await sendRequest(path, params);
 
     // A captive portal can answer with any status, so its 404 must not read as a withdrawn forest.
@@ -32,22 +36,26 @@ export function createApiClient(baseUrl) {
     if (!contentType?.includes('json')) {
       throw new ApiError(`GET ${path} returned Content-Type "${contentType}", expected JSON`, null);
     }
-    if (data === undefined) {
-      throw new ApiError(`GET ${path} returned HTTP ${response.status} without data`, response.status);
+    if (!isExpectedBody(data)) {
+      throw new ApiError(`GET ${path} returned HTTP ${response.status} without the expected body`, response.status);
     }
 
     return data;
   }
 
+  function getCollection(path, params) {
+    return getJson(path, params, Array.isArray);
+  }
+
   return {
-    getForests: () => getJson('/forests'),
-    getForest: forestId => getJson('/forests/{forestId}', { path: { forestId } }),
-    getVersion: forestId => getJson('/version/{forestId}', { path: { forestId } }),
-    getEvents: query => getJson('/events', { query }),
-    getAccommodation: query => getJson('/accommodation', { query }),
-    getPlaces: searchText => getJson('/places', { query: { q: searchText } }),
-    getGallery: forestId => getJson('/gallery/{forestId}', { path: { forestId } }),
-    getNews: feed => getJson('/news', { query: { feed } }),
+    getForests: () => getCollection('/forests'),
+    getForest: forestId => getJson('/forests/{forestId}', { path: { forestId } }, hasContentVersion),
+    getVersion: forestId => getJson('/version/{forestId}', { path: { forestId } }, hasContentVersion),
+    getEvents: query => getCollection('/events', { query }),
+    getAccommodation: query => getCollection('/accommodation', { query }),
+    getPlaces: searchText => getCollection('/places', { query: { q: searchText } }),
+    getGallery: forestId => getCollection('/gallery/{forestId}', { path: { forestId } }),
+    getNews: feed => getCollection('/news', { query: { feed } }),
     getMediaUrl: path => `${baseUrl.replace(/\/$/, '')}${path}`
   };
 }

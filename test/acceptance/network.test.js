@@ -61,6 +61,20 @@ describe('behind a captive portal', () => {
     expect(getScreen().getByText('Whinlatter')).toBeOnTheScreen();
   });
 
+  it('ignores a 200 JSON body that is not the forest list', async () => {
+    await restartWithSavedList(() => Response.json({ captive: true }));
+
+    expect(getScreen().getByText('Whinlatter')).toBeOnTheScreen();
+  });
+
+  it('ignores a 200 JSON body that is not a forest', async () => {
+    await restartWithSavedList(() => Response.json({ captive: true }));
+
+    await pressButton(/^Whinlatter/);
+
+    expect(getScreen().getByRole('heading', { name: 'Whinlatter' })).toBeOnTheScreen();
+  });
+
   it('treats a 404 HTML page as offline', async () => {
     await restartWithSavedList(() => createCaptivePortalResponse(404));
 
@@ -98,6 +112,15 @@ it('removes the banner when the server recovers', async () => {
   await advanceTime(31_000);
 
   expect(getScreen().queryByText(OFFLINE_BANNER)).not.toBeOnTheScreen();
+});
+
+it('retries no request of a covered screen', async () => {
+  const { api } = await restartWithSavedList(url => url.pathname === '/forests' && createProblemResponse(503));
+  await pressButton(/^News/);
+
+  await advanceTime(31_000);
+
+  expect(api.requestedUrls.at(-1)).toBe('/news?feed=a');
 });
 
 describe('on a first launch without a connection', () => {
