@@ -1,3 +1,5 @@
+import maxBy from 'lodash/maxBy';
+
 import { DAY_MS, SECOND_MS } from 'config/constants';
 
 const FRESH_FIX_OPTIONS = { timeoutMs: 10 * SECOND_MS, maximumAgeMs: 30 * SECOND_MS };
@@ -15,19 +17,27 @@ function getPositionOrNull(location, options) {
   });
 }
 
-/** Resolves to `{ status, position }`, where `status` is 'found', 'lastKnown', 'unavailable' or 'denied'. */
-export async function locateVisitor(location, { shouldRequestPermission, previousPosition }) {
+/**
+ * Resolves to `{ status, position }`, where `status` is 'found', 'lastKnown', 'unavailable' or 'denied'. Before waiting
+ * for a fix, it passes the last known position, if any, to `onLastKnownPosition`.
+ */
+export async function locateVisitor(location, { shouldRequestPermission, previousPosition, onLastKnownPosition }) {
   const permission = await (shouldRequestPermission ? location.requestPermission() : location.getPermission());
   if (permission !== 'granted') {
     return { status: 'denied', position: null };
   }
 
-  const position = await getPositionOrNull(location, FRESH_FIX_OPTIONS);
+  const pendingPosition = getPositionOrNull(location, FRESH_FIX_OPTIONS);
+  const cachedPosition = await getPositionOrNull(location, LAST_KNOWN_FIX_OPTIONS);
+  const lastKnownPosition = maxBy([previousPosition, cachedPosition], 'timestampMs') ?? null;
+  if (lastKnownPosition) {
+    onLastKnownPosition(lastKnownPosition);
+  }
+
+  const position = await pendingPosition;
   if (position) {
     return { status: 'found', position };
   }
-
-  const lastKnownPosition = previousPosition ?? (await getPositionOrNull(location, LAST_KNOWN_FIX_OPTIONS));
 
   return { status: lastKnownPosition ? 'lastKnown' : 'unavailable', position: lastKnownPosition };
 }

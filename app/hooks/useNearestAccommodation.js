@@ -1,3 +1,5 @@
+import { keepPreviousData } from '@tanstack/react-query';
+
 import { getAccommodationQuery } from 'api/queries';
 import { sortByDistance } from 'helpers/distance';
 import { useLiveQuery } from 'hooks/useLiveQuery';
@@ -11,7 +13,9 @@ export function useNearestAccommodation(origin, radiusKm) {
   const { api } = useServices();
   const { data, ...status } = useLiveQuery({
     ...getAccommodationQuery(api, origin, radiusKm && radiusKm + ROUNDING_MARGIN_KM),
-    enabled: origin !== null
+    enabled: origin !== null,
+    // The list stays on screen while the position of a travelling visitor changes the query key.
+    placeholderData: keepPreviousData
   });
   const sites = origin && data ? sortByDistance(data, origin) : [];
 

@@ -1,5 +1,9 @@
 import range from 'lodash/range';
 
+import { DAY_MS, HOUR_MS, MINUTE_MS } from 'config/constants';
+
+import { createFakeLocation } from '../../dev/platform/location';
+import { openFavourites } from '../downloads/steps';
 import { buildDailyHours, buildForest, buildForestAt, buildNotice } from '../factories';
 import { advanceTime, getScreen, pressButton, pressElement, renderApp } from '../renderApp';
 
@@ -41,6 +45,30 @@ describe('with a position', () => {
     const { api } = await renderApp({ forests: [buildForest()] });
 
     expect(api.requestedUrls).toEqual(['/forests']);
+  });
+});
+
+describe('after the visitor travels', () => {
+  const forests = [buildForestAt('Home Wood', ORIGIN), buildForestAt('Far Wood', FAR_POINT)];
+
+  it('reorders the list within two minutes', async () => {
+    const app = await renderApp({ forests, position: ORIGIN });
+
+    await app.setPosition(FAR_POINT);
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(getScreen().getByRole('button', { name: /Closest to you/ })).toHaveTextContent(/^Far Wood/);
+  });
+
+  it('reorders the list on return from another screen', async () => {
+    const app = await renderApp({ forests, position: ORIGIN });
+    await openFavourites();
+    await app.setPosition(FAR_POINT);
+    await advanceTime(5 * MINUTE_MS);
+
+    await pressButton('Find a forest');
+
+    expect(getScreen().getByRole('button', { name: /Closest to you/ })).toHaveTextContent(/^Far Wood/);
   });
 });
 
@@ -104,6 +132,7 @@ describe('with location denied', () => {
 
   it('does not prompt again on return to the foreground', async () => {
     const app = await renderApp({ forests: [buildForest()], permission: 'denied' });
+    await pressButton('Use my location');
     const requestPermission = jest.spyOn(app.platform.location, 'requestPermission');
 
     await app.setAppState('background');
@@ -125,9 +154,34 @@ describe('without a position fix', () => {
   it('shows "Can\'t find your location" after 10 s', async () => {
     await renderApp({ forests: [buildForest()], position: null });
 
-    await advanceTime(10_500);
+    await advanceTime(10_000);
 
     expect(getScreen().getByText("Can't find your location")).toBeOnTheScreen();
+  });
+
+  it("lists forests at once from the phone's last known position", async () => {
+    async function getCurrentPosition({ maximumAgeMs }) {
+      return maximumAgeMs > HOUR_MS ? { ...ORIGIN, timestampMs: Date.now() - HOUR_MS } : new Promise(() => {});
+    }
+
+    await renderApp({
+      forests: [buildForest()],
+      platform: { location: { ...createFakeLocation(), getCurrentPosition } }
+    });
+
+    expect(getScreen().getByText('Whinlatter')).toBeOnTheScreen();
+  });
+
+  it('says that it is locating after a day in the background', async () => {
+    const app = await renderApp({ forests: [buildForest()] });
+    await app.setAppState('background');
+    await app.setPosition(null);
+
+    jest.setSystemTime(Date.now() + DAY_MS);
+    await app.setAppState('active');
+    await advanceTime(500);
+
+    expect(getScreen().getByText('Finding your location…')).toBeOnTheScreen();
   });
 
   it('uses the last known position when a later fix times out', async () => {
@@ -136,7 +190,7 @@ describe('without a position fix', () => {
     await app.setPosition(null);
 
     await app.setAppState('active');
-    await advanceTime(10_500);
+    await advanceTime(10_000);
 
     expect(getScreen().getByText('Using your last known position')).toBeOnTheScreen();
   });
