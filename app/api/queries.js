@@ -6,7 +6,7 @@ import { MINUTE_MS } from 'config/constants';
 const SENT_COORDINATE_DECIMALS = 2;
 
 const EVENT_PAGE_SIZE = 50;
-const SAVED_EVENT_COUNT = 200;
+export const SAVED_EVENT_COUNT = 200;
 const SAVED_EVENTS_STALE_MS = 10 * MINUTE_MS;
 
 export function roundPoint({ lat, lng }) {

@@ -2,6 +2,7 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const WEEK_DAY_COUNT = 7;
 
 export const BYTES_PER_MB = 1_000_000;
 export const METRES_PER_KM = 1000;

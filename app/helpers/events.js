@@ -1,8 +1,7 @@
+import { WEEK_DAY_COUNT } from 'config/constants';
 import { addCalendarDays, getDayOfWeek, getUkDate, getUkInstant } from 'helpers/ukTime';
 
 export const DATE_RANGES = ['today', 'weekend', 'next30Days'];
-
-const WEEK_DAY_COUNT = 7;
 
 function getDayOffsets(dateRange, today) {
   if (dateRange === 'weekend') {
@@ -39,7 +38,7 @@ export function matchesEventFilters(event, { forestId, category, from, to, fores
     (!forestId || event.forestId === forestId) &&
     (!forestIds || forestIds.has(event.forestId)) &&
     (!category || event.category === category) &&
-    (!from || new Date(event.endsAt) >= new Date(from)) &&
+    (!from || new Date(event.endsAt) > new Date(from)) &&
     (!to || new Date(event.startsAt) < new Date(to))
   );
 }

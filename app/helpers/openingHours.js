@@ -1,12 +1,11 @@
 import range from 'lodash/range';
 
-import { HOUR_MS } from 'config/constants';
+import { HOUR_MS, WEEK_DAY_COUNT } from 'config/constants';
 import { isNoticeActive } from 'helpers/notices';
 import { findOpeningRule, getOpeningPeriod } from 'helpers/openingRules';
 import { addCalendarDays, getUkDate } from 'helpers/ukTime';
 
 const CLOSES_SOON_MS = HOUR_MS;
-const WEEK_DAY_COUNT = 7;
 
 /**
  * @typedef {object} OpenInterval

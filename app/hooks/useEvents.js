@@ -1,4 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import min from 'lodash/min';
 import uniqBy from 'lodash/uniqBy';
 
 import { getEventsQuery, roundPoint } from 'api/queries';
@@ -6,6 +7,7 @@ import { getDistanceKm } from 'helpers/distance';
 import { getEventPeriod, getUpcomingEvents, matchesEventFilters } from 'helpers/events';
 import { useConnectionStatus } from 'hooks/useConnectionStatus';
 import { useForests } from 'hooks/useForests';
+import { useIsScreenCovered } from 'hooks/useIsScreenCovered';
 import { useSavedEvents } from 'hooks/useSavedEvents';
 import { useServices } from 'hooks/useServices';
 
@@ -15,43 +17,47 @@ function findForestIdsNear(origin, forests) {
   return new Set(forests.filter(forest => getDistanceKm(origin, forest) <= NEAR_ME_RADIUS_KM).map(({ id }) => id));
 }
 
-/** Returns upcoming events from the API a page at a time, or the saved ones offline. Each filter may be null. */
+/**
+ * Returns upcoming `events` from the API a page at a time, or the saved ones until a page has loaded. Each filter may
+ * be null. `savedAt` is the time of the oldest copy among `events`.
+ */
 export function useEvents({ dateRange, forestId, category, origin }, now) {
   const { api } = useServices();
   const { forests } = useForests();
-  const savedEvents = useSavedEvents();
+  const savedEvents = getUpcomingEvents(useSavedEvents(forestId), now);
+  const isScreenCovered = useIsScreenCovered();
 
   const parameters = { forestId, category, ...getEventPeriod(dateRange, now) };
   const area = origin && { ...roundPoint(origin), radiusKm: NEAR_ME_RADIUS_KM };
-  const query = useInfiniteQuery(getEventsQuery(api, { ...parameters, ...area }));
+  const query = useInfiniteQuery({ ...getEventsQuery(api, { ...parameters, ...area }), enabled: !isScreenCovered });
   const { isOffline } = useConnectionStatus(query);
 
   function getLoadedEvents() {
     if (query.data) {
       // An import between two page requests can move an event across the page boundary.
-      return { events: uniqBy(query.data.pages.flat(), 'id'), savedAt: query.dataUpdatedAt };
+      return { events: getUpcomingEvents(uniqBy(query.data.pages.flat(), 'id'), now), savedAt: query.dataUpdatedAt };
     }
 
     const forestIds = origin && findForestIdsNear(origin, forests);
-    const events = savedEvents.events.filter(event => matchesEventFilters(event, { ...parameters, forestIds }));
+    const events = savedEvents.filter(event => matchesEventFilters(event, { ...parameters, forestIds }));
 
-    return { events, savedAt: savedEvents.savedAt };
+    return { events, savedAt: min(events.map(event => event.savedAt)) };
   }
 
+  // FlashList reports its end again after each render, so loading on it after a failure would retry without a pause.
   function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) {
+    if (query.hasNextPage && !query.isFetching && !isOffline) {
       query.fetchNextPage();
     }
   }
 
-  const { events, savedAt } = getLoadedEvents();
-
   return {
-    events: getUpcomingEvents(events, now),
-    savedAt,
+    ...getLoadedEvents(),
     isOffline,
     isLoading: !query.data && !isOffline,
-    isLoadingNextPage: query.isFetchingNextPage,
+    isFetching: query.isFetching,
+    hasNextPage: query.hasNextPage,
+    hasSavedEvents: savedEvents.length > 0,
     loadNextPage,
     refetch: query.refetch
   };

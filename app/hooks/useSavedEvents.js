@@ -1,26 +1,29 @@
-import sortBy from 'lodash/sortBy';
-import uniqBy from 'lodash/uniqBy';
+import { useMemo } from 'react';
 
-import { getNextEventsQuery } from 'api/queries';
-import { useDownloadedEvents } from 'hooks/useDownloadedEvents';
+import { getNextEventsQuery, SAVED_EVENT_COUNT } from 'api/queries';
+import { createForestSource, createListSource, mergeEventSources } from 'helpers/savedEvents';
+import { useForest } from 'hooks/useForest';
+import { useManifestIndex } from 'hooks/useManifestIndex';
 import { useSavedQuery } from 'hooks/useSavedQuery';
 import { useServices } from 'hooks/useServices';
 
-/** Returns the `events` on the phone by start time: the next ones of all forests, and those of downloaded forests. */
-export function useSavedEvents() {
+/**
+ * Returns the events on the phone by start time, each with its `savedAt`: the next ones of all forests, those of
+ * downloaded forests, and those in the saved record of `forestId`, which may be null.
+ */
+export function useSavedEvents(forestId) {
   const { api } = useServices();
-  const nextEvents = useSavedQuery(getNextEventsQuery(api));
-  const downloadedEvents = useDownloadedEvents();
+  const { data: nextEvents, savedAt: nextEventsSavedAt } = useSavedQuery(getNextEventsQuery(api));
+  const storedForestsById = useManifestIndex(index => index.getStoredForestsById());
+  const { forest, savedAt, isWithdrawn } = useForest(forestId);
 
-  const sources = [{ events: nextEvents.data, savedAt: nextEvents.savedAt }, downloadedEvents];
-  const sourcesNewestFirst = sortBy(
-    sources.filter(source => source.savedAt),
-    'savedAt'
-  ).reverse();
-  const events = uniqBy(
-    sourcesNewestFirst.flatMap(source => source.events),
-    'id'
-  );
+  return useMemo(() => {
+    const sources = [
+      nextEvents && createListSource(nextEvents, nextEventsSavedAt, SAVED_EVENT_COUNT),
+      ...[...storedForestsById.values()].map(record => createForestSource({ ...record, savedAt: record.fetchedAt })),
+      forest && createForestSource({ forest, savedAt, isWithdrawn })
+    ];
 
-  return { events: sortBy(events, 'startsAt'), savedAt: sourcesNewestFirst.at(-1)?.savedAt ?? null };
+    return mergeEventSources(sources.filter(Boolean));
+  }, [nextEvents, nextEventsSavedAt, storedForestsById, forest, savedAt, isWithdrawn]);
 }

@@ -9,15 +9,17 @@ import EventList from 'components/events/event-list';
 import NoEvents from 'components/events/no-events';
 import { useEvents } from 'hooks/useEvents';
 import { useNow } from 'hooks/useNow';
+import { usePosition } from 'hooks/usePosition';
 
-const NO_FILTERS = { dateRange: null, forestId: null, category: null, origin: null };
+const NO_FILTERS = { dateRange: null, forestId: null, category: null, isNearMe: false };
 
 /** With `forestId` this is a pushed screen under a top bar. Without it, it is the Events tab. */
 export default function EventsScreen({ forestId = null }) {
   const { t } = useTranslation();
   const now = useNow();
   const [filters, setFilters] = useState({ ...NO_FILTERS, forestId });
-  const eventList = useEvents(filters, now);
+  const { position } = usePosition();
+  const eventList = useEvents({ ...filters, origin: filters.isNearMe ? position : null }, now);
 
   const header = (
     <>

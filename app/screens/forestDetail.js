@@ -45,7 +45,7 @@ export default function ForestDetailScreen({ forestId }) {
       {fullForest && (
         <>
           <TrailsSection forest={fullForest} now={now} />
-          <EventsSection forest={fullForest} now={now} />
+          <EventsSection forest={fullForest} isOffline={status.isOffline} now={now} />
           {fullForest.hashtag && !status.isWithdrawn && <GallerySection forest={fullForest} />}
         </>
       )}

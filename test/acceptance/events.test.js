@@ -4,8 +4,10 @@ import range from 'lodash/range';
 import { SCREENS } from 'navigation/screenNames';
 
 import { createFakeCalendar } from '../../dev/platform/calendar';
+import { renderWithDownload } from '../downloads/steps';
 import { buildEvent, buildForest, buildForestAt } from '../factories';
-import { flushUpdates, getScreen, pressButton, pressElement, renderApp, selectTab } from '../renderApp';
+import { createProblemResponse } from '../fakeApi';
+import { advanceTime, flushUpdates, getScreen, pressButton, pressElement, renderApp, selectTab } from '../renderApp';
 
 async function renderEvents(options) {
   const app = await renderApp({ forests: [buildForest()], events: [buildEvent()], ...options });
@@ -65,14 +67,53 @@ describe('the list', () => {
 
     expect(getScreen().getByText('Den building')).toHaveStyle({ textDecorationLine: 'line-through' });
   });
+});
 
-  it('requests the next page at the end of a full page', async () => {
-    const { api } = await renderEvents({ events: range(50).map(index => buildEvent({ id: `event-${index}` })) });
+describe('at the end of a full page', () => {
+  const events = range(50).map(index => buildEvent({ id: `event-${index}` }));
 
+  function refuseSecondPage(url) {
+    return url.searchParams.get('offset') === '50' && createProblemResponse(503);
+  }
+
+  async function scrollToEnd() {
     fireEvent(getScreen().getByTestId('event-list'), 'endReached');
     await flushUpdates();
+  }
+
+  it('requests the next page', async () => {
+    const { api } = await renderEvents({ events });
+
+    await scrollToEnd();
 
     expect(getLastQuery(api)).toEqual({ limit: '50', offset: '50' });
+  });
+
+  it('says that later events need a connection when the next page fails', async () => {
+    await renderEvents({ events, interceptor: refuseSecondPage });
+
+    await scrollToEnd();
+
+    expect(getScreen().getByText('Later events will load when you have signal.')).toBeOnTheScreen();
+  });
+
+  it('does not repeat a failed request when the list reports its end again', async () => {
+    const { api } = await renderEvents({ events, interceptor: refuseSecondPage });
+    await scrollToEnd();
+
+    await scrollToEnd();
+
+    expect(api.requestedUrls.filter(url => url.includes('offset=50'))).toHaveLength(1);
+  });
+
+  it('requests a failed page again after 30 s', async () => {
+    const { api } = await renderEvents({ events, interceptor: refuseSecondPage });
+    await scrollToEnd();
+
+    await advanceTime(31_000);
+    await scrollToEnd();
+
+    expect(api.requestedUrls.filter(url => url.includes('offset=50'))).toHaveLength(2);
   });
 });
 
@@ -91,6 +132,25 @@ describe('filters', () => {
     await pressFilter('Near me');
 
     expect(getLastQuery(api)).toMatchObject({ lat: '54.61', lng: '-3.23', radiusKm: '50' });
+  });
+
+  it('moves "Near me" with the visitor', async () => {
+    const app = await renderEvents();
+    await pressFilter('Near me');
+
+    await app.setAppState('background');
+    await app.setPosition({ lat: 51.07, lng: 0.45 });
+    await app.setAppState('active');
+
+    expect(getLastQuery(app.api)).toMatchObject({ lat: '51.07', lng: '0.45' });
+  });
+
+  it('shows that "Near me" is waiting for a position', async () => {
+    await renderEvents({ position: null });
+
+    await pressFilter('Near me');
+
+    expect(getScreen().getByText('Finding your location…')).toBeOnTheScreen();
   });
 
   it('requests the selected category', async () => {
@@ -113,9 +173,9 @@ describe('filters', () => {
 });
 
 describe('offline', () => {
-  async function restartOffline(app) {
+  async function restartOffline(app, restartOptions) {
     await app.setIsConnected(false);
-    await app.restart();
+    await app.restart(restartOptions);
     await selectTab(SCREENS.events);
   }
 
@@ -132,6 +192,28 @@ describe('offline', () => {
     await pressFilter('Near me');
 
     expect(getScreen().getByText('No events match')).toBeOnTheScreen();
+  });
+
+  it('lists the saved events of an opened forest under "All events"', async () => {
+    const app = await renderApp({ forests: [buildForest({ events: [buildEvent()] })] });
+    await pressButton(/^Whinlatter/);
+    await app.setIsConnected(false);
+
+    await pressButton('All events');
+
+    expect(getScreen().getByText('Den building')).toBeOnTheScreen();
+  });
+
+  it('lists the events of a downloaded forest', async () => {
+    await restartOffline(await renderWithDownload({ forests: [buildForest({ events: [buildEvent()] })] }));
+
+    expect(getScreen().getByText('Den building')).toBeOnTheScreen();
+  });
+
+  it('shows "Needs a connection" when every saved event has ended', async () => {
+    await restartOffline(await renderEvents(), { now: '2027-04-12T12:00:00Z' });
+
+    expect(getScreen().getByText('Needs a connection')).toBeOnTheScreen();
   });
 
   it('shows "Needs a connection" when nothing is saved', async () => {

@@ -24,11 +24,8 @@ export default function EventFilters({ filters, onChange }) {
         ))}
       </HorizontalList>
       <HorizontalList>
-        <NearMeChip
-          isSelected={filters.origin !== null}
-          onChange={origin => onChange(origin ? { origin, forestId: null } : { origin })}
-        />
-        <ForestChip forestId={filters.forestId} onChange={forestId => onChange({ forestId, origin: null })} />
+        <NearMeChip isNearMe={filters.isNearMe} onChange={isNearMe => onChange({ isNearMe, forestId: null })} />
+        <ForestChip forestId={filters.forestId} onChange={forestId => onChange({ forestId, isNearMe: false })} />
         <CategoryChip category={filters.category} onChange={category => onChange({ category })} />
       </HorizontalList>
     </>

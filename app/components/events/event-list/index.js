@@ -1,6 +1,8 @@
-import keyBy from 'lodash/keyBy';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import CardList from 'components/common/card-list';
+import NeedsConnectionCallout from 'components/common/needs-connection-callout';
 import SkeletonList from 'components/common/skeleton-list';
 import Text from 'components/common/text';
 import EventRow from 'components/events/event-row';
@@ -15,10 +17,21 @@ import { useStyles } from 'hooks/useStyles';
 
 import createStyles from './styles';
 
+function NextPageStatus({ isOffline }) {
+  const styles = useStyles(createStyles);
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.footer}>
+      {isOffline ? <NeedsConnectionCallout message={t('events.moreNeedConnection')} /> : <SkeletonList rowCount={1} />}
+    </View>
+  );
+}
+
 /** The events of `eventList`, from useEvents, under a heading for each date. */
 export default function EventList({ eventList, now, header, emptyState }) {
   const styles = useStyles(createStyles);
-  const forestsById = keyBy(useForests().forests, 'id');
+  const { forests } = useForests();
   const { position } = usePosition();
   const formatDistance = useFormatDistance();
 
@@ -31,7 +44,7 @@ export default function EventList({ eventList, now, header, emptyState }) {
       );
     }
 
-    const forest = forestsById[event.forestId];
+    const forest = forests.find(({ id }) => id === event.forestId);
     const distance = position && forest && formatDistance(getForestDistanceKm(position, forest));
 
     return <EventRow event={event} subtitle={joinDetails([event.forestName, distance])} />;
@@ -42,7 +55,7 @@ export default function EventList({ eventList, now, header, emptyState }) {
       data={groupEventsByDate(eventList.events, now)}
       getItemType={item => item.type}
       ListEmptyComponent={emptyState}
-      ListFooterComponent={eventList.isLoadingNextPage ? <SkeletonList rowCount={1} style={styles.footer} /> : null}
+      ListFooterComponent={eventList.hasNextPage ? <NextPageStatus isOffline={eventList.isOffline} /> : null}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       renderItem={renderItem}

@@ -14,15 +14,25 @@ export default function NoEvents({ eventList, hasFilters, onClearFilters }) {
   if (eventList.isLoading) {
     return <SkeletonList rowCount={5} />;
   }
-  if (!eventList.savedAt) {
-    return <NeedsConnection message={t('events.needsConnectionMessage')} onRetry={eventList.refetch} />;
+  if (eventList.isOffline && !eventList.hasSavedEvents) {
+    return (
+      <NeedsConnection
+        message={t('events.needsConnectionMessage')}
+        isRetrying={eventList.isFetching}
+        onRetry={eventList.refetch}
+      />
+    );
   }
   if (!hasFilters) {
     return <EmptyState icon={CalendarDays} title={t('events.emptyTitle')} message={t('events.emptyMessage')} />;
   }
 
   return (
-    <EmptyState icon={CalendarSearch} title={t('events.noMatchTitle')} message={t('events.noMatchMessage')}>
+    <EmptyState
+      icon={CalendarSearch}
+      title={t('events.noMatchTitle')}
+      message={t(eventList.isOffline ? 'events.noSavedMatchMessage' : 'events.noMatchMessage')}
+    >
       <Button label={t('events.clearFilters')} variant="secondary" onPress={onClearFilters} />
     </EmptyState>
   );

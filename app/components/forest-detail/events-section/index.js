@@ -9,7 +9,7 @@ import { SCREENS } from 'navigation/screenNames';
 
 const VISIBLE_EVENT_COUNT = 5;
 
-export default function EventsSection({ forest, now }) {
+export default function EventsSection({ forest, isOffline, now }) {
   const { t } = useTranslation();
   const { pushScreen } = useNavigation();
   const events = getUpcomingEvents(forest.events, now).slice(0, VISIBLE_EVENT_COUNT);
@@ -23,7 +23,9 @@ export default function EventsSection({ forest, now }) {
       {events.map(event => (
         <EventRow key={event.id} event={event} />
       ))}
-      {events.length === 0 && <Text variant="secondary">{t('forestDetail.noEvents')}</Text>}
+      {events.length === 0 && (
+        <Text variant="secondary">{t(isOffline ? 'forestDetail.noSavedEvents' : 'forestDetail.noEvents')}</Text>
+      )}
     </Section>
   );
 }
