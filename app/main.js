@@ -1,6 +1,7 @@
 import { createApiClient } from 'api/client';
 import { createQueryClient } from 'api/queryClient';
 import { createStorageFailureHandler } from 'helpers/storageAlerts';
+import { createWakeLock } from 'helpers/wakeLock';
 import { initializeLocales } from 'locales';
 import { getDefaultOptions } from 'navigation/options';
 import { createScreenTracker } from 'navigation/screenTracker';
@@ -18,10 +19,11 @@ function createServices(platform) {
     storage: platform.userStorage,
     onStorageFailure: createStorageFailureHandler(platform.dialogs)
   });
-  const downloadManager = createDownloadManager({ platform, store, api, queryClient });
+  const wakeLock = createWakeLock(platform.keepAwake);
+  const downloadManager = createDownloadManager({ platform, store, api, queryClient, wakeLock });
   const screenTracker = createScreenTracker(platform.navigation);
 
-  return { platform, api, queryClient, contentCache, store, downloadManager, screenTracker };
+  return { platform, api, queryClient, contentCache, store, downloadManager, screenTracker, wakeLock };
 }
 
 /** Starts the app on `platform`, the object that holds everything that exists only on a phone. */

@@ -27,7 +27,7 @@ import { addFavourite } from 'store/favourites';
  * Creates the service that saves forests and single trail maps on the phone. The store holds each download's status,
  * the disk holds its content, and `index` lets screens read that content.
  */
-export function createDownloadManager({ platform, store, api, queryClient }) {
+export function createDownloadManager({ platform, store, api, queryClient, wakeLock }) {
   const { fileSystem } = platform;
   const index = createManifestIndex(fileSystem.documentDirectory);
 
@@ -39,7 +39,9 @@ export function createDownloadManager({ platform, store, api, queryClient }) {
   const updateCheckQuery = { queryKey: ['downloads', 'updateCheck'], queryFn: forestSync.checkForUpdates };
 
   async function runJob(target, signal) {
-    const refusal = await runDownloadJob({ ...context, forestSync }, target, signal);
+    // iOS suspends the app when the screen locks, which would interrupt every slow transfer.
+    const releaseWakeLock = wakeLock.acquire();
+    const refusal = await runDownloadJob({ ...context, forestSync }, target, signal).finally(releaseWakeLock);
 
     if (signal.aborted) {
       // The job may have written to its directory between the abort and its next check of `signal`.

@@ -3,6 +3,7 @@ import mapValues from 'lodash/mapValues';
 
 import { createApiClient } from 'api/client';
 import { createQueryClient } from 'api/queryClient';
+import { createWakeLock } from 'helpers/wakeLock';
 import { createDownloadManager } from 'offline/downloadManager';
 import { createStore } from 'store';
 import { selectDownload } from 'store/downloads';
@@ -41,7 +42,8 @@ function launchManager({ fileSystem, storage, network }) {
     platform: { fileSystem: limitedFileSystem, fileTransfer },
     store,
     api: createApiClient(API_URL),
-    queryClient: createQueryClient(network)
+    queryClient: createQueryClient(network),
+    wakeLock: createWakeLock({ activate: jest.fn(), deactivate: jest.fn() })
   });
 
   jest.spyOn(fileTransfer, 'startDownload');
