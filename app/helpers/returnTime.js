@@ -1,4 +1,5 @@
 import max from 'lodash/max';
+import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
 import { MINUTE_MS } from 'config/constants';
@@ -8,6 +9,16 @@ import { getUkInstant } from 'helpers/ukTime';
 
 // Estimates are rounded towards safety: a return later, a start earlier.
 const ROUNDING_MS = 5 * MINUTE_MS;
+
+const ALL_DAY_RULES = range(7).map(dayOfWeek => ({
+  dayOfWeek,
+  opens: '00:00',
+  closes: '24:00',
+  validFrom: null,
+  validTo: null,
+  repeatsYearly: false,
+  closed: false
+}));
 
 /** @typedef {{ kind: 'sunset' | 'closing', at: Date }} Deadline */
 
@@ -19,6 +30,17 @@ function roundUp(instant) {
   return new Date(Math.ceil(instant / ROUNDING_MS) * ROUNDING_MS);
 }
 
+/** Returns `{ date, intervals }` for the next seven dates: the forest's hours less its closures and those of `trail`. */
+function getTrailHours(forest, trail, now) {
+  const trailClosures = forest.notices.filter(({ severity, trailId }) => severity === 'closed' && trailId === trail.id);
+  const closures = [...forest.closures, ...trailClosures];
+
+  // A date without listed hours is limited by closures alone.
+  const unlistedDays = getWeeklyHours({ ...forest, closures, openingHours: ALL_DAY_RULES }, now);
+
+  return getWeeklyHours({ ...forest, closures }, now).map((day, index) => (day.isListed ? day : unlistedDays[index]));
+}
+
 /** @returns {Deadline[]} Sunset on `date` and the end of the open `interval`, if any, earliest first. */
 function getDeadlines(forest, date, interval) {
   const sunset = { kind: 'sunset', at: getSunTimes(forest, date).sunset };
@@ -28,8 +50,8 @@ function getDeadlines(forest, date, interval) {
 }
 
 /** Returns when a visitor with `remainingMin` to walk is back, today's first deadline, and those they will miss. */
-export function estimateReturn(forest, remainingMin, now) {
-  const [{ date, intervals }] = getWeeklyHours(forest, now);
+export function estimateReturn(forest, trail, remainingMin, now) {
+  const [{ date, intervals }] = getTrailHours(forest, trail, now);
   const interval = intervals.find(({ closesAt }) => closesAt > now) ?? intervals.at(-1);
   const deadlines = getDeadlines(forest, date, interval);
   const returnsAt = roundUp(now.getTime() + remainingMin * MINUTE_MS);
@@ -37,29 +59,17 @@ export function estimateReturn(forest, remainingMin, now) {
   return { returnsAt, firstDeadline: deadlines[0], missedDeadlines: deadlines.filter(({ at }) => at < returnsAt) };
 }
 
-/** Returns each `{ date, earliestStart, deadline }` of the next week during which `forest` is both open and light. */
-function getDaylightPeriods(forest, now) {
-  return getWeeklyHours(forest, now).flatMap(({ date, isListed, intervals }) => {
-    const { sunrise } = getSunTimes(forest, date);
-    if (!isListed) {
-      return { date, earliestStart: sunrise, deadline: getDeadlines(forest, date)[0] };
-    }
+/** Returns `{ date, earliestStart, latestStart }` for the first open daylight period that fits `trail`, or null. */
+export function findStartWindow(forest, trail, now) {
+  for (const { date, intervals } of getTrailHours(forest, trail, now)) {
+    for (const interval of intervals) {
+      const [deadline] = getDeadlines(forest, date, interval);
+      const earliestStart = max([getSunTimes(forest, date).sunrise, interval.opensAt]);
+      const latestStart = roundDown(roundDown(deadline.at) - trail.durationMin * MINUTE_MS);
 
-    return intervals.map(interval => ({
-      date,
-      earliestStart: max([sunrise, interval.opensAt]),
-      deadline: getDeadlines(forest, date, interval)[0]
-    }));
-  });
-}
-
-/** Returns `{ date, earliestStart, latestStart }` for the first day with time for a walk of `durationMin`, or null. */
-export function findStartWindow(forest, durationMin, now) {
-  for (const { date, earliestStart, deadline } of getDaylightPeriods(forest, now)) {
-    const latestStart = roundDown(roundDown(deadline.at) - durationMin * MINUTE_MS);
-
-    if (latestStart >= max([now, earliestStart])) {
-      return { date, earliestStart, latestStart };
+      if (latestStart >= max([now, earliestStart])) {
+        return { date, earliestStart, latestStart };
+      }
     }
   }
 

@@ -1,3 +1,4 @@
+import { distance } from '@turf/distance';
 import i18next from 'i18next';
 
 import { formatTime } from 'helpers/format';
@@ -5,53 +6,61 @@ import { estimateReturn, findStartWindow } from 'helpers/returnTime';
 import { countCalendarDays, formatUkInstant, getUkDate } from 'helpers/ukTime';
 
 const DAY_CONTEXTS = ['today', 'tomorrow'];
+const MAX_LOOP_GAP_KM = 0.3;
 
 /** @typedef {{ title: string, message: string, isWarning: boolean }} ReturnAdvice */
 
-function formatDeadlines(deadlines, now) {
-  const formatDeadline = ({ kind, at }) =>
-    i18next.t(`returnTime.deadline.${kind}`, { context: at > now ? 'future' : 'past', time: formatTime(at) });
-
-  return deadlines.map(formatDeadline).join(' ');
+function isOneWay({ route }) {
+  return route !== null && distance(route[0], route.at(-1)) > MAX_LOOP_GAP_KM;
 }
 
-function formatLatestStart(startWindow, now) {
-  if (!startWindow) {
-    return '';
-  }
+function formatEstimate(trail, returnsAt) {
+  return i18next.t(isOneWay(trail) ? 'returnTime.atEndBy' : 'returnTime.backBy', { time: formatTime(returnsAt) });
+}
 
+function formatDeadline({ kind, at }, now) {
+  return i18next.t(`returnTime.deadline.${kind}`, { context: at > now ? 'future' : 'past', time: formatTime(at) });
+}
+
+function formatLatestStart({ date, latestStart }, now) {
   return i18next.t('returnTime.latestStart', {
-    context: DAY_CONTEXTS[countCalendarDays(getUkDate(now), startWindow.date)],
-    weekday: formatUkInstant(startWindow.latestStart, 'EEEE'),
-    time: formatTime(startWindow.latestStart)
+    context: DAY_CONTEXTS[countCalendarDays(getUkDate(now), date)],
+    weekday: formatUkInstant(latestStart, 'EEEE'),
+    time: formatTime(latestStart)
   });
 }
 
-/** @returns {ReturnAdvice} For a visitor on the trail with `remainingMin` to walk. */
-export function getWalkingAdvice(forest, remainingMin, now) {
-  const { returnsAt, firstDeadline, missedDeadlines } = estimateReturn(forest, remainingMin, now);
-  const time = formatTime(returnsAt);
+function formatMessage({ trail, deadlines, startWindow, now }) {
+  const sentences = [
+    ...deadlines.map(deadline => formatDeadline(deadline, now)),
+    startWindow && formatLatestStart(startWindow, now),
+    isOneWay(trail) && i18next.t('returnTime.oneWay')
+  ];
+
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** @returns {ReturnAdvice} For a visitor on `trail` with `remainingMin` to walk. */
+export function getWalkingAdvice(forest, trail, remainingMin, now) {
+  const { returnsAt, firstDeadline, missedDeadlines } = estimateReturn(forest, trail, remainingMin, now);
+  const estimate = formatEstimate(trail, returnsAt);
 
   if (missedDeadlines.length === 0) {
-    return {
-      title: i18next.t('returnTime.backBy', { time }),
-      message: formatDeadlines([firstDeadline], now),
-      isWarning: false
-    };
+    return { title: estimate, message: formatMessage({ trail, deadlines: [firstDeadline], now }), isWarning: false };
   }
 
   return {
-    title: i18next.t(`returnTime.backLate.${firstDeadline.kind}`, { time }),
-    message: formatDeadlines(missedDeadlines, now),
+    title: i18next.t(`returnTime.late.${firstDeadline.kind}`, { estimate }),
+    message: formatMessage({ trail, deadlines: missedDeadlines, now }),
     isWarning: true
   };
 }
 
-/** @returns {ReturnAdvice} For a visitor who has not yet set off on a walk of `durationMin`. */
-export function getPlanningAdvice(forest, durationMin, now) {
-  const { returnsAt, firstDeadline, missedDeadlines } = estimateReturn(forest, durationMin, now);
-  const startWindow = findStartWindow(forest, durationMin, now);
-  const message = `${formatDeadlines([firstDeadline], now)} ${formatLatestStart(startWindow, now)}`.trim();
+/** @returns {ReturnAdvice} For a visitor who has not yet set off on `trail`. */
+export function getPlanningAdvice(forest, trail, now) {
+  const { returnsAt, firstDeadline, missedDeadlines } = estimateReturn(forest, trail, trail.durationMin, now);
+  const startWindow = findStartWindow(forest, trail, now);
+  const message = formatMessage({ trail, deadlines: [firstDeadline], startWindow, now });
 
   if (startWindow?.date !== getUkDate(now)) {
     const context = missedDeadlines[0]?.kind;
@@ -62,7 +71,7 @@ export function getPlanningAdvice(forest, durationMin, now) {
   const title =
     now < startWindow.earliestStart
       ? i18next.t('returnTime.earliestStart', { time: formatTime(startWindow.earliestStart) })
-      : i18next.t('returnTime.startNow', { time: formatTime(returnsAt) });
+      : i18next.t('returnTime.startNow', { estimate: formatEstimate(trail, returnsAt) });
 
   return { title, message, isWarning: false };
 }

@@ -19,8 +19,8 @@ export default function ReturnTime({ forest, trail }) {
   }
 
   const { title, message, isWarning } = isPlanning
-    ? getPlanningAdvice(forest, trail.durationMin, now)
-    : getWalkingAdvice(forest, remainingMin, now);
+    ? getPlanningAdvice(forest, trail, now)
+    : getWalkingAdvice(forest, trail, remainingMin, now);
 
   return (
     <Callout
