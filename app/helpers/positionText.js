@@ -3,16 +3,15 @@ import i18next from 'i18next';
 
 import { METRES_PER_KM } from 'config/constants';
 import { getDistanceKm } from 'helpers/distance';
-import { formatDistance, formatDuration, formatTime } from 'helpers/format';
+import { formatCoordinates, formatDistance, formatDuration, formatTime, formatWeekdayAndDate } from 'helpers/format';
 import { getGridReference } from 'helpers/gridReference';
 import { getPositionAgeMin } from 'helpers/positionQuality';
 
 const FEET_PER_METRE = 3.28084;
 const YARDS_PER_METRE = FEET_PER_METRE / 3;
-const COORDINATE_DECIMAL_COUNT = 5;
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
 
-/** Returns "60 m" or "70 yd" below a kilometre, and otherwise "1.2 km" or "0.7 mi". */
+/** Returns "60 m" or "70 yd" below 1,000 of that unit, and otherwise "1.2 km" or "0.7 mi". */
 export function formatShortDistance(distanceMetres, units) {
   const distance = units === 'mi' ? distanceMetres * YARDS_PER_METRE : distanceMetres;
   const value = distance < 20 ? Math.round(distance) : Math.round(distance / 10) * 10;
@@ -43,11 +42,6 @@ export function formatDisplacement(from, to, units) {
   });
 }
 
-/** Returns "54.60947, -3.22883". */
-export function formatCoordinates({ lat, lng }) {
-  return `${lat.toFixed(COORDINATE_DECIMAL_COUNT)}, ${lng.toFixed(COORDINATE_DECIMAL_COUNT)}`;
-}
-
 /** Returns "Just now" or "5 min ago". */
 export function formatPositionAge(position, now) {
   const ageMin = getPositionAgeMin(position, now);
@@ -62,6 +56,7 @@ export function formatSharedPosition(position, units) {
   const lines = [
     i18next.t('position.shared.heading', {
       time: formatTime(position.timestampMs),
+      date: formatWeekdayAndDate(position.timestampMs),
       accuracy: formatShortDistance(position.accuracyMetres, units)
     }),
     gridReference && i18next.t('position.shared.gridReference', { gridReference }),

@@ -1,6 +1,8 @@
+import { MINUTE_MS } from 'config/constants';
+
 import { buildForest, buildForestAt, WHINLATTER_CAR_PARK } from '../factories';
 import { renderMap } from '../mapSteps';
-import { getScreen, pressButton } from '../renderApp';
+import { advanceTime, getScreen, pressButton } from '../renderApp';
 import { renderTrail } from '../renderTrail';
 
 const NORTH_OF_CAR_PARK = { lat: 54.614, lng: -3.22883, accuracyMetres: 8 };
@@ -29,6 +31,28 @@ it.each([
   expect(getScreen().getByText(expectedText)).toBeOnTheScreen();
 });
 
+it('gives no direction to a car park that is within the accuracy of the fix', async () => {
+  await renderCurrentLocation({ position: { ...NORTH_OF_CAR_PARK, accuracyMetres: 2000 } });
+
+  expect(getScreen().getByText("Can't tell which way yet")).toBeOnTheScreen();
+});
+
+describe('some minutes after the last fix', () => {
+  it.each([
+    ['warns that the grid reference is old', NORTH_OF_CAR_PARK, 'This is your last known position'],
+    ['says where the bearing is from', NORTH_OF_CAR_PARK, 'Bearing 180° from your last known position'],
+    ['no longer reports arrival at the car park', WHINLATTER_CAR_PARK, "Can't tell which way yet"]
+  ])('%s', async (_, position, expectedText) => {
+    const app = await renderCurrentLocation({ position });
+
+    await app.setPosition(null);
+    await advanceTime(5 * MINUTE_MS);
+    await advanceTime(MINUTE_MS);
+
+    expect(getScreen().getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
 it('names no car park for a forest that has not published one', async () => {
   await renderCurrentLocation({ forest: { carParkLat: null, carParkLng: null } });
 
@@ -49,7 +73,7 @@ it('shares the position with its time and accuracy', async () => {
   expect(platform.sharing.shareText).toHaveBeenCalledWith({
     title: 'My position',
     message:
-      'My position at 14:20 (within 8 m):\nOS grid reference NY 2073 2501\nLatitude and longitude 54.61400, -3.22883'
+      'My position at 14:20 on Tue 12 Jan (within 8 m):\nOS grid reference NY 2073 2501\nLatitude and longitude 54.61400, -3.22883'
   });
 });
 
