@@ -59,7 +59,7 @@ function getInitialCosts(route) {
 }
 
 /** Returns the length of the simplest walk from `previousMatch` to a candidate, and the cost of its turns. */
-function getUnseenWalk(route, previousMatch, direction, remainingMetres) {
+function inferUntrackedWalk(route, previousMatch, direction, remainingMetres) {
   const travelledMetres = route.lengthMetres - remainingMetres;
 
   if (!previousMatch.hasLeftStart) {
@@ -79,7 +79,7 @@ function getResumedCosts(route, previousMatch, elapsedMs) {
   const expectedMetres = Math.min((route.speedMetresPerSecond * elapsedMs) / SECOND_MS, previousMatch.remainingMetres);
 
   return createCosts(route, (direction, remainingMetres) => {
-    const { walkedMetres, cost } = getUnseenWalk(route, previousMatch, direction, remainingMetres);
+    const { walkedMetres, cost } = inferUntrackedWalk(route, previousMatch, direction, remainingMetres);
     const paceCost = walkedMetres < expectedMetres ? SLOWER_PACE_COST : FASTER_PACE_COST;
 
     return cost + (paceCost * Math.abs(walkedMetres - expectedMetres)) / route.lengthMetres;
@@ -100,7 +100,7 @@ function advanceDirectionCosts(costs, oppositeCosts, maxStepCount) {
   });
 }
 
-function selectMatch(route, priorCosts, { point, accuracyMetres }) {
+function findBestMatch(route, priorCosts, { point, accuracyMetres }) {
   // The cap keeps one outlier from outweighing the walk so far.
   const variance = accuracyMetres ** 2 + ROUTE_ERROR_METRES ** 2;
   const fixCosts = getSampleDistances(route, point).map(distance =>
@@ -145,12 +145,12 @@ function restrictCosts(route, { forward, reverse }, fix) {
 
 /** @returns {RouteMatch} The match for the first fix on the route. */
 export function startMatch(route, fix) {
-  return selectMatch(route, restrictCosts(route, getInitialCosts(route), fix), fix);
+  return findBestMatch(route, restrictCosts(route, getInitialCosts(route), fix), fix);
 }
 
 /** @returns {RouteMatch} The match for the first fix after `elapsedMs` without one. */
 export function resumeMatch(route, previousMatch, fix, elapsedMs) {
-  return selectMatch(route, restrictCosts(route, getResumedCosts(route, previousMatch, elapsedMs), fix), fix);
+  return findBestMatch(route, restrictCosts(route, getResumedCosts(route, previousMatch, elapsedMs), fix), fix);
 }
 
 /** @returns {RouteMatch} The match for a fix that closely follows the last one. */
@@ -169,5 +169,5 @@ export function advanceMatch(route, previousMatch, fix) {
     reverse: advanceDirectionCosts(reverse, forward, maxStepCount)
   };
 
-  return selectMatch(route, priorCosts, fix);
+  return findBestMatch(route, priorCosts, fix);
 }

@@ -19,6 +19,7 @@ const SMOOTHING_WEIGHT = 0.3;
  * @property {?number} matchedAtMs The time of the last fix on the route.
  * @property {?number[]} smoothedPoint The moving average of the fixes on the route, as `[lng, lat]`.
  * @property {?{ lat: number, lng: number }} nearestPoint The point of the route that is nearest to the last fix.
+ * @property {number} detourFraction The distance back to the route while isOffRoute, as a fraction of its length.
  * @property {number} distantFixCount Consecutive fixes that were too far from the route to be on it.
  * @property {boolean} isOffRoute The visitor has left the route after reaching it and before finishing it.
  */
@@ -29,6 +30,7 @@ export const INITIAL_PROGRESS = {
   matchedAtMs: null,
   smoothedPoint: null,
   nearestPoint: null,
+  detourFraction: 0,
   distantFixCount: 0,
   isOffRoute: false
 };
@@ -79,15 +81,15 @@ export function updateProgress(route, progress, position) {
     const distantFixCount = progress.distantFixCount + 1;
     const isUnderWay = progress.match !== null && !progress.match.hasArrived;
     const isOffRoute = isUnderWay && distantFixCount >= OFF_ROUTE_FIX_COUNT;
+    const detourFraction = isOffRoute ? offsetMetres / route.lengthMetres : 0;
 
-    return { ...progress, nearestPoint, distantFixCount, isOffRoute };
+    return { ...progress, nearestPoint, detourFraction, distantFixCount, isOffRoute };
   }
 
   return {
+    ...INITIAL_PROGRESS,
     ...matchFix(route, progress, position),
     matchedAtMs: position.timestampMs,
-    nearestPoint,
-    distantFixCount: 0,
-    isOffRoute: false
+    nearestPoint
   };
 }

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { SECOND_MS } from 'config/constants';
 import { useIsScreenVisible } from 'hooks/useIsScreenVisible';
 import { usePlatform } from 'hooks/usePlatform';
-import { reportLocationFailure, selectIsLocationGranted, setPermission, setPosition } from 'store/tracking';
+import { selectIsLocationGranted, setHasLocationFailed, setPermission, setPosition } from 'store/tracking';
 
 const FIRST_FIX_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -30,7 +30,9 @@ export function usePositionWatch(isEnabled = true) {
       return undefined;
     }
 
-    const reportFailure = () => dispatch(reportLocationFailure());
+    dispatch(setHasLocationFailed(false));
+
+    const reportFailure = () => dispatch(setHasLocationFailed(true));
     const timeoutId = setTimeout(reportFailure, FIRST_FIX_TIMEOUT_MS);
     const stopWatching = location.watchPosition(position => dispatch(setPosition(position)), reportFailure);
 

@@ -24,13 +24,13 @@ function getLocationStatus({ permission, position, hasLocationFailed }) {
 }
 
 /** Returns the minutes left of a trail that takes `durationMin`, or null when the visitor is not following it. */
-function getRemainingMin({ isWalking, progress: { match, isOffRoute } }, durationMin) {
+function getRemainingMin({ isWalking, progress: { match, detourFraction, isOffRoute } }, durationMin) {
   const isFollowingRoute = match !== null && (isWalking || (match.hasLeftStart && !isOffRoute));
   if (!isFollowingRoute) {
     return null;
   }
 
-  return match.hasArrived ? 0 : Math.ceil(match.remainingFraction * durationMin);
+  return match.hasArrived ? 0 : Math.ceil((match.remainingFraction + detourFraction) * durationMin);
 }
 
 const trackingSlice = createSlice({
@@ -43,8 +43,8 @@ const trackingSlice = createSlice({
     setPosition(state, { payload: position }) {
       state.position = position;
     },
-    reportLocationFailure(state) {
-      state.hasLocationFailed = true;
+    setHasLocationFailed(state, { payload: hasLocationFailed }) {
+      state.hasLocationFailed = hasLocationFailed;
     },
     setProgress(state, { payload: progress }) {
       state.progress = progress;
@@ -69,7 +69,7 @@ const trackingSlice = createSlice({
   }
 });
 
-export const { setPermission, setPosition, reportLocationFailure, startWalk, stopWalk } = trackingSlice.actions;
+export const { setPermission, setPosition, setHasLocationFailed, startWalk, stopWalk } = trackingSlice.actions;
 
 export const {
   selectIsLocationGranted,

@@ -118,6 +118,16 @@ describe('the status line', () => {
 
     expect(getScreen().getByText("Can't find your location")).toBeOnTheScreen();
   });
+
+  it('does not repeat the timeout of an earlier visit', async () => {
+    await renderTrailMap({ position: null });
+    await advanceTime(10 * SECOND_MS);
+
+    await pressButton('Back');
+    await pressButton(/^Beck Loop/);
+
+    expect(getScreen().getByText('Finding your location…')).toBeOnTheScreen();
+  });
 });
 
 describe('with location denied', () => {

@@ -64,6 +64,14 @@ describe('progress', () => {
     expect(getScreen().getByText('Back by about 15:20')).toBeOnTheScreen();
   });
 
+  it('adds the way back to the route to the time back', async () => {
+    const app = await startWalk({ now: '2027-01-12T12:00:00Z' });
+
+    await reportOffsets(app, [1000, 1000, 1000]);
+
+    expect(getScreen().getByText('Back by about 13:00')).toBeOnTheScreen();
+  });
+
   it('writes no position to storage', async () => {
     const app = await startWalk();
     const writeSpies = [app.platform.userStorage, app.platform.cacheStorage].map(storage =>
