@@ -95,13 +95,11 @@ export function MapOverlay({ uri, bounds: { n, s, e, w } }) {
   return <Overlay bounds={[northEast, southWest]} image={{ uri }} />;
 }
 
-/** `image` is a bundled PNG, drawn with its centre on the point. */
+/** `image` is a bundled PNG, drawn with its centre on the point. On iOS it needs the patch in PATCHES.md. */
 export function MapMarker({ lat, lng, image, label, zIndex, onPress }) {
-  // iOS crops a marker's next image to the size of its previous one, so each image needs its own marker.
   // Without stopPropagation, a press also reaches MapView's onPress.
   return (
     <Marker
-      key={image}
       stopPropagation
       accessibilityLabel={label}
       anchor={CENTRE_ANCHOR}
