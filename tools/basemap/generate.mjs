@@ -28,22 +28,22 @@ const LEVELS = [
 
 // Enlargement would also magnify compression artefacts.
 const JPEG_OPTIONS = {
-  roads: { mozjpeg: true, quality: 76 },
-  terrain: { mozjpeg: true, quality: 93, chromaSubsampling: '4:4:4' }
+  roads: { mozjpeg: true, quality: 71 },
+  terrain: { mozjpeg: true, quality: 91, chromaSubsampling: '4:4:4' }
 };
 
 function createPainters({ layers, relief }, { tileSet, zoom }, coverageBox) {
   if (tileSet === 'terrain') {
     return [
-      ...createReliefPainters(relief, zoom, { hasOutlines: false }),
-      ...createWaterPainters(layers, zoom, { hasOutlines: false })
+      ...createReliefPainters(relief, zoom, { hasEdges: false }),
+      ...createWaterPainters(layers, zoom, { hasEdges: false })
     ];
   }
 
   return [
-    ...createReliefPainters(relief, zoom, { hasOutlines: true }),
+    ...createReliefPainters(relief, zoom, { hasEdges: true }),
     ...createInfrastructurePainters(layers, zoom),
-    ...createWaterPainters(layers, zoom, { hasOutlines: true }),
+    ...createWaterPainters(layers, zoom, { hasEdges: true }),
     createLabelPainter(layers.settlements, zoom, coverageBox)
   ];
 }

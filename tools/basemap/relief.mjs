@@ -13,12 +13,12 @@ const CELLS_PER_DEGREE = 30;
 const SEA_LEVEL = 97;
 const COLOR_STOPS = [
   { level: 100, rgb: [242, 242, 229] },
-  { level: 116, rgb: [234, 239, 216] },
-  { level: 128, rgb: [219, 231, 198] },
-  { level: 140, rgb: [201, 219, 179] },
-  { level: 150, rgb: [196, 208, 167] },
-  { level: 158, rgb: [205, 203, 166] },
-  { level: 168, rgb: [208, 196, 166] }
+  { level: 116, rgb: [230, 238, 208] },
+  { level: 128, rgb: [212, 229, 186] },
+  { level: 140, rgb: [190, 215, 163] },
+  { level: 150, rgb: [186, 204, 151] },
+  { level: 158, rgb: [203, 200, 154] },
+  { level: 168, rgb: [210, 192, 156] }
 ];
 const BAND_LEVELS = range(110, 170, 5);
 

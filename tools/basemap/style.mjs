@@ -9,24 +9,29 @@ import { GRID_BOUNDS } from './relief.mjs';
 export const LAND_COLOR = '#F2F2E5';
 
 const COLORS = {
-  water: '#BCD9E2',
+  water: '#B0D4E2',
   river: '#A6C9D4',
-  shore: '#93BAC6',
-  contour: 'rgba(70, 90, 50, 0.1)',
-  urbanArea: 'rgba(206, 194, 180, 0.42)',
+  shore: '#7FADC0',
+  urbanArea: 'rgba(203, 187, 170, 0.5)',
   border: '#96799A',
-  railway: '#9A9A92',
-  motorway: '#E2A95E',
+  railway: '#85857E',
+  motorway: '#E09A45',
   motorwayCasing: '#FFFAF0',
-  primaryRoad: '#F6DFA0',
+  primaryRoad: '#F8D878',
   minorRoad: '#FFFFFF',
-  roadCasing: '#C4B699'
+  roadCasing: '#A8966F'
 };
+
+// Copies of a band that are offset towards the south-east. The faint ones add up to a soft shadow.
+const BAND_EDGES = [
+  ...[5, 3.5, 2, 0.8].map(offsetPx => ({ color: 'rgba(50, 90, 25, 0.048)', offsetPx })),
+  { color: 'rgba(255, 255, 240, 0.55)', offsetPx: -0.9 }
+];
 
 const MIN_ZOOMS = { motorways: 6, primaryRoads: 7, detailedWater: 7, minorRoads: 8, railways: 8, reliefBands: 9 };
 // Natural Earth's rivers would visibly miss OpenStreetMap's estuaries above this zoom.
 const MAX_RIVER_ZOOM = 8;
-const MOTORWAY_WIDTHS_PX = { 6: 1.4, 7: 2.2, 8: 3.2, 9: 4.2, 10: 5.4 };
+const MOTORWAY_WIDTHS_PX = { 6: 1.4, 7: 2.2, 8: 3.2, 9: 4.6, 10: 6.5 };
 
 /** Each of `strokes` is `{ color, widthPx, dashPx }`. `fillColor` covers their inner half. */
 function createPathPainter(path, { strokes = [], fillColor }) {
@@ -44,14 +49,25 @@ function createPathPainter(path, { strokes = [], fillColor }) {
   };
 }
 
-export function createReliefPainters({ hillshade, bands }, zoom, { hasOutlines }) {
+/** Draws a band as a terrace that is lit from the north-west. */
+function createBandPainter({ rings, color }, zoom, edges) {
+  const path = createAreaPath(rings, zoom, { minSizePx: 20, curve: curveBasisClosed });
+  const scale = 2 ** (zoom - MIN_ZOOMS.reliefBands);
+
+  return function paintBand(context) {
+    for (const fill of [...edges, { color, offsetPx: 0 }]) {
+      context.save();
+      context.translate(fill.offsetPx * scale, fill.offsetPx * scale);
+      context.fillStyle = fill.color;
+      context.fill(path, 'evenodd');
+      context.restore();
+    }
+  };
+}
+
+export function createReliefPainters({ hillshade, bands }, zoom, { hasEdges }) {
   if (zoom >= MIN_ZOOMS.reliefBands) {
-    return bands.map(({ rings, color }) =>
-      createPathPainter(createAreaPath(rings, zoom, { minSizePx: 20, curve: curveBasisClosed }), {
-        strokes: hasOutlines ? [{ color: COLORS.contour, widthPx: 2.5 }] : [],
-        fillColor: color
-      })
-    );
+    return bands.map(band => createBandPainter(band, zoom, hasEdges ? BAND_EDGES : []));
   }
 
   const [left, top] = projectToPixels([GRID_BOUNDS.w, GRID_BOUNDS.n], zoom);
@@ -87,8 +103,8 @@ export function createInfrastructurePainters(layers, zoom) {
   return [createPathPainter(urbanPath, { fillColor: COLORS.urbanArea }), ...linePainters];
 }
 
-export function createWaterPainters(layers, zoom, { hasOutlines }) {
-  const strokes = hasOutlines ? [{ color: COLORS.shore, widthPx: 2.5 }] : [];
+export function createWaterPainters(layers, zoom, { hasEdges }) {
+  const strokes = hasEdges ? [{ color: COLORS.shore, widthPx: 2.5 }] : [];
   const isDetailed = zoom >= MIN_ZOOMS.detailedWater;
   const riverPath = createLinePath(zoom <= MAX_RIVER_ZOOM ? layers.rivers : [], zoom);
   const lakePath = createAreaPath(isDetailed ? layers.lakes : [], zoom, { minSizePx: 7 });

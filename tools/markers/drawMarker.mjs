@@ -5,8 +5,7 @@ import sharp from 'sharp';
 import { loadFont } from '../fonts.mjs';
 
 const CONTENT_COLOR = '#FFFFFF';
-const SHADOW_COLOR = 'rgba(10, 16, 12, 0.4)';
-const SHADOW_BLUR_PT = 3.5;
+const SHADOW = { color: 'rgba(10, 16, 12, 0.4)', blurPt: 3.5 };
 const BORDER_WIDTH_PT = 2.5;
 const HALO_OPACITY = 0.2;
 const ICON_TO_DISC_RATIO = 0.5;
@@ -58,7 +57,7 @@ export async function drawMarker({ diameterPt, color, icon, text, hasHalo }, sca
   }
 
   // A canvas does not apply its transform to shadows.
-  const shadow = { shadowColor: SHADOW_COLOR, shadowBlur: SHADOW_BLUR_PT * scale, shadowOffsetY: scale };
+  const shadow = { shadowColor: SHADOW.color, shadowBlur: SHADOW.blurPt * scale, shadowOffsetY: scale };
   fillDisc(context, diameterPt, { fillStyle: CONTENT_COLOR, ...shadow });
   fillDisc(context, diameterPt - 2 * BORDER_WIDTH_PT, { fillStyle: color });
 
