@@ -13,3 +13,5 @@ export const LOCAL_ZOOM = 10;
 export const CLOSE_UP_ZOOM = 11.5;
 
 export const MARKER_Z_INDEXES = { site: 1, position: 2, selectedSite: 3 };
+
+export const MAX_PREVIEW_HEIGHT_PERCENT = 35;

@@ -1,6 +1,7 @@
 import minBy from 'lodash/minBy';
 import { useMemo, useState } from 'react';
 
+import { MAX_PREVIEW_HEIGHT_PERCENT } from 'config/map';
 import { getDistanceKm } from 'helpers/distance';
 import { createSiteClusters } from 'helpers/siteClusters';
 
@@ -8,8 +9,8 @@ import { createSiteClusters } from 'helpers/siteClusters';
 const PIN_AREA_SCALE = 2;
 // A marker covers the pins whose centres are within this area around its own.
 const OVERLAP_AREA_SIZE = { width: 72, height: 72 };
-// The preview card and the controls can cover this much of the bottom of the map.
-const COVERED_HEIGHT_PT = 376;
+// The height of the attribution, the buttons above the preview card and half a pin.
+const PREVIEW_CLEARANCE_PT = 115;
 
 /** Clusters `sites` into `pins` and handles presses on them. The second argument is the result of useMapCamera. */
 export function useSitePins(sites, { camera, bounds, size, moveCamera }) {
@@ -17,7 +18,8 @@ export function useSitePins(sites, { camera, bounds, size, moveCamera }) {
   const [selectedIds, setSelectedIds] = useState([]);
 
   function keepPinVisible(pin) {
-    const lowestVisibleLat = bounds.s + (COVERED_HEIGHT_PT / size.height) * (bounds.n - bounds.s);
+    const coveredRatio = MAX_PREVIEW_HEIGHT_PERCENT / 100 + PREVIEW_CLEARANCE_PT / size.height;
+    const lowestVisibleLat = bounds.s + coveredRatio * (bounds.n - bounds.s);
 
     if (pin.lat < lowestVisibleLat) {
       moveCamera({ ...camera, lat: camera.lat - (lowestVisibleLat - pin.lat) });

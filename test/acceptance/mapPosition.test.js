@@ -64,7 +64,7 @@ describe('locate button', () => {
     await app.setPosition(null);
 
     await pressButton('Show my location');
-    await advanceTime(10 * SECOND_MS);
+    await advanceTime(10.5 * SECOND_MS);
 
     expect(getCamera()).toEqual({ ...KESWICK, zoom: 10 });
   });

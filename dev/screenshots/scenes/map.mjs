@@ -1,4 +1,4 @@
-import { getMarker, openMap, zoomInOnPosition } from '../mapSteps.mjs';
+import { dragMap, getMarker, openMap, zoomInOnPosition } from '../mapSteps.mjs';
 import { KESWICK, openForest, stallRequests } from '../steps.mjs';
 
 const EDWINSTOWE = { lat: 53.2, lng: -1.05 };
@@ -70,6 +70,31 @@ export default [
     name: 'map-settings-prompt',
     query: { location: 'denied' },
     run: app => openMap(app).then(() => app.pressButton('Show my location'))
+  },
+  {
+    name: 'map-last-known-position',
+    position: KESWICK,
+    prepare: page => page.clock.install(),
+    async run(app) {
+      await openMap(app);
+      await app.page.evaluate(() => window.spinney.platform.location.setPosition(null));
+      await app.page.clock.fastForward('05:30');
+    }
+  },
+  {
+    name: 'map-outside-england',
+    query: { location: 'denied' },
+    run: app => openMap(app).then(() => dragMap(app, { x: 20, y: 160 }, { x: 20, y: 420 }))
+  },
+  {
+    name: 'map-storage-full',
+    async run(app) {
+      await app.page.evaluate(() => {
+        window.spinney.platform.tileSource = { copyTo: () => Promise.reject(new Error('ENOSPC')) };
+      });
+      await app.selectTab('Map');
+      await app.waitForText("Can't set up the map");
+    }
   },
   { name: 'map-list', position: KESWICK, run: openList },
   { name: 'map-list-loading', prepare: stallSiteRequests, run: openList },

@@ -7,7 +7,8 @@ export default theme =>
       justifyContent: 'center',
       marginBottom: -theme.spacing.xs,
       marginTop: -theme.spacing.md,
-      minHeight: theme.sizes.touchTarget
+      minHeight: theme.sizes.touchTarget,
+      paddingVertical: theme.spacing.md
     },
     text: {
       backgroundColor: theme.colors.surface,

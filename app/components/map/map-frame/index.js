@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FLOATING_CHIP_STYLE } from 'components/map/floatingChipStyle';
+import FloatingChip from 'components/map/floating-chip';
 import SiteFilters from 'components/map/site-filters';
 import { useStatusBarStyle } from 'hooks/useStatusBarStyle';
 import { useStyles } from 'hooks/useStyles';
@@ -18,7 +18,7 @@ export default function MapFrame({ types, messages, children, onTypesChange }) {
 
   return (
     <View style={[styles.frame, { marginBottom: insets.bottom, marginTop: insets.top }]}>
-      <SiteFilters types={types} chipStyle={FLOATING_CHIP_STYLE} onChange={onTypesChange} />
+      <SiteFilters types={types} chipComponent={FloatingChip} onChange={onTypesChange} />
       <View style={styles.messages}>{messages}</View>
       {children}
     </View>

@@ -10,18 +10,17 @@ import { SITE_TYPES } from 'config/map';
 
 const TYPE_ICONS = { forest: Trees, cabin: House, camping: Tent };
 
-export default function SiteFilters({ types, chipStyle, onChange }) {
+export default function SiteFilters({ types, chipComponent: Chip = FilterChip, onChange }) {
   const { t } = useTranslation();
 
   return (
     <HorizontalList>
       {SITE_TYPES.map(type => (
-        <FilterChip
+        <Chip
           key={type}
           icon={TYPE_ICONS[type]}
           isSelected={types.includes(type)}
           label={t(`map.types.${type}`)}
-          style={chipStyle}
           onPress={() => onChange(xor(types, [type]))}
         />
       ))}

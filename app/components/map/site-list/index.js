@@ -41,7 +41,10 @@ export default function SiteList({ siteList, types, mapCentre, onTypesChange, on
     <Screen>
       <OfflineBanner isOffline={siteList.isOffline} savedAt={siteList.savedAt} />
       <View style={styles.header}>
-        <ScreenHeader title={t('map.listTitle')} subtitle={t(`map.order.${getOrderName(position, mapCentre)}`)}>
+        <ScreenHeader
+          title={t('map.listTitle')}
+          subtitle={sites.length > 0 && t(`map.order.${getOrderName(position, mapCentre)}`)}
+        >
           {!position && <LocateButton variant="surface" />}
         </ScreenHeader>
         <SiteFilters types={types} onChange={onTypesChange} />
@@ -62,12 +65,12 @@ export default function SiteList({ siteList, types, mapCentre, onTypesChange, on
           onRefresh={() => Promise.all([siteList.refetch(), refreshPosition()])}
         />
       ) : (
-        <ScrollContent contentContainerStyle={[styles.content, styles.contentAboveButton]}>
+        <ScrollContent contentContainerStyle={styles.emptyContent}>
           <NoSites siteList={siteList} />
         </ScrollContent>
       )}
       {onShowMap && (
-        <View style={styles.mapButton}>
+        <View style={[styles.mapButton, sites.length > 0 && styles.aboveList]}>
           <FloatingButton isPrimary icon={MapIcon} label={t('map.showMap')} onPress={onShowMap} />
         </View>
       )}

@@ -6,5 +6,7 @@ export default theme =>
     content: { padding: theme.spacing.lg, paddingTop: theme.spacing.xs },
     contentAboveButton: { paddingBottom: theme.sizes.touchTarget + 2 * theme.spacing.lg },
     callout: { marginBottom: theme.spacing.sm },
-    mapButton: { alignSelf: 'center', bottom: theme.spacing.lg, position: 'absolute' }
+    emptyContent: { paddingVertical: 0 },
+    mapButton: { alignSelf: 'center', marginVertical: theme.spacing.sm },
+    aboveList: { bottom: 0, position: 'absolute' }
   });

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-// Two and a half rows, so that a longer list visibly continues.
-const MAX_CARD_HEIGHT = 250;
+import { MAX_PREVIEW_HEIGHT_PERCENT } from 'config/map';
 
 export default theme =>
   StyleSheet.create({
@@ -10,7 +9,7 @@ export default theme =>
       backgroundColor: theme.colors.surface,
       borderRadius: theme.radii.card,
       flexShrink: 1,
-      maxHeight: MAX_CARD_HEIGHT
+      maxHeight: `${MAX_PREVIEW_HEIGHT_PERCENT}%`
     },
     scrollView: { borderRadius: theme.radii.card, flexGrow: 0 },
     rows: { backgroundColor: theme.colors.border, gap: 1 },

@@ -6,6 +6,8 @@ import { joinDetails } from 'helpers/format';
 import { useFormatDistance } from 'hooks/useFormatDistance';
 import { useOpenForest } from 'hooks/useOpenForest';
 
+const MAX_DETAIL_COUNT = 2;
+
 /** `site` is an item of sortSites. A forest opens Forest detail, and accommodation its booking page. */
 export default function SiteRow({ site: { type, record, distanceKm }, now, style }) {
   const { t } = useTranslation();
@@ -16,10 +18,12 @@ export default function SiteRow({ site: { type, record, distanceKm }, now, style
     return <AccommodationRow accommodation={record} distanceKm={distanceKm} style={style} />;
   }
 
-  const subtitle = joinDetails([
+  const details = [
     distanceKm !== null && formatDistance(distanceKm),
-    record.trailCount > 0 ? t('map.trailCount', { count: record.trailCount }) : record.region
-  ]);
+    record.trailCount > 0 && t('map.trailCount', { count: record.trailCount }),
+    record.region
+  ];
+  const subtitle = joinDetails(details.filter(Boolean).slice(0, MAX_DETAIL_COUNT));
 
   return (
     <ForestRow forest={record} now={now} style={style} subtitle={subtitle} onPress={() => openForest(record.id)} />
