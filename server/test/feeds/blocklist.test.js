@@ -10,7 +10,7 @@ import { REFRESH_INTERVAL_MS, setUpFeeds } from '../helpers/feeds.js';
 const REMOTE_ACCOUNT = { acct: 'Robin@example.net', url: 'https://example.net/@Robin' };
 
 const storage = await setUpStorage();
-const { pool, databaseUrl } = storage;
+const { pool } = storage;
 let api, provider;
 
 beforeEach(async testContext => {

@@ -2,7 +2,7 @@ import { basename } from 'node:path';
 
 import { parseCell } from '../cells/cell.js';
 import { findKeyword } from '../cells/keywords.js';
-import { describeCell, getInputErrorMessage, InputError, quoteText } from '../problems.js';
+import { describeCell, getInputErrorMessage, quoteText } from '../problems.js';
 import { readSheet } from './readSheet.js';
 
 const MAX_TITLE_CELL_COUNT = 2;
