@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { isPoisonous } from 'helpers/treeCatalog';
+
 import { runTreeKey } from '../../../test/runTreeKey';
 import images from './images';
 import questions from './keyQuestions.json';
@@ -102,14 +104,15 @@ describe('the species', () => {
     'cherry-laurel',
     'alder-buckthorn',
     'horse-chestnut',
-    'elder'
+    'elder',
+    'blackthorn'
   ])('include %s as poisonous', treeId => {
-    expect(trees.find(tree => tree.id === treeId).hazard).toMatch(/poisonous/i);
+    expect(isPoisonous(trees.find(tree => tree.id === treeId))).toBe(true);
   });
 
   it('are never described as food', () => {
     const text = trees.flatMap(tree => [tree.facts, tree.identificationHint, tree.hazard]).join(' ');
 
-    expect(text).not.toMatch(/\b(edible|safe|harmless|tasty|delicious|eat|cook\w*|roast\w*|jam|drink)\b/i);
+    expect(text).not.toMatch(/\b(edible|safe|harmless|tasty|delicious|eat|cook\w*|roast\w*|jam|jelly|drink)\b/i);
   });
 });
