@@ -73,7 +73,7 @@ it('shares the position with its time and accuracy', async () => {
   expect(platform.sharing.shareText).toHaveBeenCalledWith({
     title: 'My position',
     message:
-      'My position at 14:20 on Tue 12 Jan (within 8 m):\nOS grid reference NY 2073 2501\nLatitude and longitude 54.61400, -3.22883'
+      'My position at 14:20 on Tue 12 Jan (within 8\u00a0m):\nOS grid reference NY 2073 2501\nLatitude and longitude 54.61400, -3.22883'
   });
 });
 

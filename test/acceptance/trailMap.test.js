@@ -175,19 +175,42 @@ describe('the position watch', () => {
   });
 });
 
-it('loads the map again after it failed', async () => {
-  await renderTrailMap();
-  fireEvent(getScreen().getByLabelText('Map of Beck Loop'), 'error');
+describe('the map image', () => {
+  const reportImageEvent = eventName => fireEvent(getScreen().getByLabelText('Map of Beck Loop'), eventName);
+  const renderMapWithRoute = () => renderTrail({ trail: { ...MAP_FIELDS, ...LOOP_FIELDS } });
+  const queryGrid = () => getScreen().queryByLabelText('Route of Beck Loop');
 
-  await pressButton('Try again');
+  it('is preceded by the route on a grid while it loads', async () => {
+    await renderMapWithRoute();
 
-  expect(getScreen().getByLabelText('Map of Beck Loop')).toBeOnTheScreen();
-});
+    expect(queryGrid()).toBeOnTheScreen();
+  });
 
-it('keeps the position on a grid when the image of a trail with a route fails', async () => {
-  await renderTrail({ trail: { ...MAP_FIELDS, ...LOOP_FIELDS } });
+  it('replaces the grid once it has loaded', async () => {
+    await renderMapWithRoute();
 
-  fireEvent(getScreen().getByLabelText('Map of Beck Loop'), 'error');
+    reportImageEvent('load');
 
-  expect(queryDot()).toBeOnTheScreen();
+    expect(queryGrid()).toBeNull();
+  });
+
+  it('gives way to the grid when it fails', async () => {
+    await renderMapWithRoute();
+
+    reportImageEvent('error');
+
+    expect(getScreen().getByLabelText(/ of Beck Loop$/)).toHaveAccessibleName('Route of Beck Loop');
+  });
+
+  it.each([
+    ['without a route', renderTrailMap, 'Try again'],
+    ['with a route', renderMapWithRoute, 'Load the map again']
+  ])('of a trail %s can be requested again after it failed', async (_, renderMap, buttonName) => {
+    await renderMap();
+    reportImageEvent('error');
+
+    await pressButton(buttonName);
+
+    expect(getScreen().getByLabelText('Map of Beck Loop')).toBeOnTheScreen();
+  });
 });

@@ -86,10 +86,12 @@ const SCENES = [
     prepare: page => page.route('**/media/*', route => route.abort()),
     run: app => openLoop(app).then(app.goOffline)
   },
+  { name: 'trail-map-loading', prepare: page => page.route('**/media/*', () => {}), run: openLoop },
   { name: 'trail-zoomed', run: pressAfter(joinLoop, 'Centre on my position') },
   { name: 'trail-full-screen', run: pressAfter(joinLoop, 'Full-screen map') },
   { name: 'where-am-i', run: pressAfter(joinLoop, 'Where am I?') },
   { name: 'where-am-i-stale', run: pressAfter(loseSignal, 'Where am I?') },
+  { name: 'where-am-i-approximate', position: APPROXIMATE_POSITION, run: pressAfter(openLoop, 'Where am I?') },
   { name: 'where-am-i-locating', query: { location: 'unavailable' }, run: pressAfter(openLoop, 'Where am I?') },
   { name: 'where-am-i-denied', query: { location: 'denied' }, run: pressAfter(openLoop, 'Where am I?') }
 ];

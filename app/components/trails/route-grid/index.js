@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import Svg, { Circle, G, Path, Polyline, Text } from 'react-native-svg';
 import { useSelector } from 'react-redux';
 
@@ -10,12 +10,21 @@ import { useStyles } from 'hooks/useStyles';
 import { useTheme } from 'hooks/useTheme';
 import { selectUnits } from 'store/settings';
 
-import createStyles, { OVERSAMPLING } from './styles';
+import createStyles from './styles';
 
 const MAX_CELL_SIZE = 110;
 const LEGEND_LEFT = 52;
 const LEGEND_BOTTOM = 48;
 const NORTH_ARROW_PATH = 'M-24 -14 l6 17 l-6 -4 l-6 4 Z';
+
+// react-native-svg rasterises at its layout size, so the drawing is laid out larger and scaled down to survive a zoom.
+const MAX_OVERSAMPLING = 2;
+// Android crashes on drawing a bitmap over 100 MB. A square of this side is 67 MB.
+const MAX_BITMAP_SIDE_PX = 4096;
+
+function getOversampling({ width, height }) {
+  return Math.min(MAX_OVERSAMPLING, MAX_BITMAP_SIDE_PX / PixelRatio.getPixelSizeForLayoutSize(Math.max(width, height)));
+}
 
 /** Returns an SVG path of squares with sides of `cellSize`, one of which has a corner at `[x, y]`. */
 function getGridPath({ width, height }, cellSize, [x, y]) {
@@ -25,8 +34,8 @@ function getGridPath({ width, height }, cellSize, [x, y]) {
   return [...columns, ...rows].join(' ');
 }
 
-/** The map of a trail that has a `route` and no image. Each grid square is as wide as the scale bar. */
-export default function RouteGrid({ route, bounds, size, label }) {
+/** The route of `trail` in place of a map image. Each grid square is as wide as the scale bar. */
+export default function RouteGrid({ trail, bounds, size }) {
   const styles = useStyles(createStyles);
   const { colors, fonts } = useTheme();
   const { t } = useTranslation();
@@ -36,15 +45,21 @@ export default function RouteGrid({ route, bounds, size, label }) {
   const cellMetres = getScaleBarMetres(MAX_CELL_SIZE * metresPerPoint);
   const cellSize = cellMetres / metresPerPoint;
   const legendOrigin = [LEGEND_LEFT, size.height - LEGEND_BOTTOM];
-  const points = projectRoute(route, bounds, size);
+  const points = projectRoute(trail.route, bounds, size);
+  const oversampling = getOversampling(size);
   const textProps = { fill: colors.text, fontFamily: fonts.medium, fontSize: 12, textAnchor: 'middle' };
 
   return (
-    <View accessible role="img" aria-label={label} style={[styles.grid, size]}>
-      <View style={styles.drawing}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('trail.map.routeLabel', { name: trail.name })}
+      style={[styles.grid, size]}
+    >
+      <View style={[styles.drawing, { transform: [{ scale: 1 / oversampling }] }]}>
         <Svg
-          width={size.width * OVERSAMPLING}
-          height={size.height * OVERSAMPLING}
+          width={size.width * oversampling}
+          height={size.height * oversampling}
           viewBox={`0 0 ${size.width} ${size.height}`}
         >
           <Path d={getGridPath(size, cellSize, legendOrigin)} stroke={colors.primary} strokeOpacity={0.18} />

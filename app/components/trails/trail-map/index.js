@@ -49,6 +49,7 @@ export default memo(function TrailMap({ trail, isFullScreen = false }) {
           key={hasImage ? 'image' : 'grid'}
           trail={trail}
           imageProps={hasImage ? imageProps : null}
+          isImageLoaded={hasImage && hasLoaded}
           viewSize={viewSize}
           isFullScreen={isFullScreen}
         >

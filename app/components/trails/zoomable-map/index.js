@@ -20,8 +20,11 @@ const MAX_GRID_SCALE = 3;
 const MAX_INLINE_FILL_SCALE = 1.35;
 const MAX_FULL_SCREEN_FILL_SCALE = 1.75;
 
-/** Draws the route on a grid when `imageProps` is null. `children` are further buttons above the map's own. */
-export default function ZoomableMap({ trail, imageProps, viewSize, isFullScreen, children }) {
+/**
+ * Draws the route on a grid until `isImageLoaded`, which on a weak signal can take minutes. `imageProps` is null without
+ * an image. `children` are further buttons above the map's own.
+ */
+export default function ZoomableMap({ trail, imageProps, isImageLoaded, viewSize, isFullScreen, children }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const { Image } = usePlatform().components;
@@ -43,10 +46,9 @@ export default function ZoomableMap({ trail, imageProps, viewSize, isFullScreen,
         panEnabled={isFullScreen || isZoomedIn}
       >
         <View style={size}>
-          {imageProps ? (
+          {!isImageLoaded && trail.route && bounds && <RouteGrid trail={trail} bounds={bounds} size={size} />}
+          {imageProps && (
             <Image {...imageProps} isFullResolution resizeMode="contain" accessibilityLabel={label} style={size} />
-          ) : (
-            <RouteGrid route={trail.route} bounds={bounds} size={size} label={label} />
           )}
           {bounds && <PositionMarker bounds={bounds} mapSize={size} zoomScale={scale} />}
         </View>
