@@ -1,5 +1,7 @@
 import CheapRuler from 'cheap-ruler';
 
+// Each fix is measured against every sample, so this module uses cheap-ruler's planar distance instead of Turf's haversine.
+
 const MAX_SAMPLE_SPACING_METRES = 10;
 
 /**

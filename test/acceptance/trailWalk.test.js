@@ -30,6 +30,12 @@ describe('Trail detail', () => {
     }
   });
 
+  it("shows the trail's own notice", async () => {
+    await renderTrail({ forest: { notices: [buildNotice({ trailId: 'beck-loop' })] } });
+
+    expect(getScreen().getByText('Storm damage')).toBeOnTheScreen();
+  });
+
   it("omits another trail's notice", async () => {
     await renderTrail({ forest: { notices: [buildNotice({ trailId: 'summit-path' })] } });
 
@@ -104,6 +110,12 @@ describe('leaving the route', () => {
     await reportOffsets(app, offsetsMetres);
 
     expect(app.platform.vibration.vibrate).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  it('says that the warning needs the screen open', async () => {
+    await startWalk();
+
+    expect(getScreen().getByText('Keep this screen open for off-trail warnings.')).toBeOnTheScreen();
   });
 
   it('gives the way back', async () => {

@@ -17,6 +17,7 @@ import createStyles from './styles';
 
 function PositionStatus({ trail }) {
   const styles = useStyles(createStyles);
+  const { t } = useTranslation();
   const { position, now } = useLivePosition();
   const progress = useSelector(selectProgress);
   const isWalking = useSelector(selectIsWalking);
@@ -30,12 +31,15 @@ function PositionStatus({ trail }) {
   }
 
   return (
-    <Text variant="secondary">
-      <Text variant="label" font="semiBold" color={color}>
-        {label}
+    <>
+      <Text variant="secondary">
+        <Text variant="label" font="semiBold" color={color}>
+          {label}
+        </Text>
+        {Boolean(detail) && ` · ${detail}`}
       </Text>
-      {Boolean(detail) && ` · ${detail}`}
-    </Text>
+      {isWalking && <Text variant="secondary">{t('trail.walkHint')}</Text>}
+    </>
   );
 }
 

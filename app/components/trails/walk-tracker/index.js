@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { isPositionStale } from 'helpers/positionQuality';
 import { usePlatform } from 'hooks/usePlatform';
+import { useServices } from 'hooks/useServices';
 import { matchPosition, selectIsWalking, selectLivePosition, selectShouldWarnOffRoute, stopWalk } from 'store/tracking';
 
 /**
@@ -12,7 +13,8 @@ import { matchPosition, selectIsWalking, selectLivePosition, selectShouldWarnOff
  * It is a component that renders nothing, so that a fix does not re-render the screen.
  */
 export default function WalkTracker({ route }) {
-  const { keepAwake, vibration } = usePlatform();
+  const { vibration } = usePlatform();
+  const { wakeLock } = useServices();
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const position = useSelector(selectLivePosition);
@@ -33,16 +35,9 @@ export default function WalkTracker({ route }) {
     }
   }, [shouldWarn, t, vibration]);
 
-  useEffect(() => {
-    if (!isWalking) {
-      return undefined;
-    }
+  useEffect(() => (isWalking ? wakeLock.acquire() : undefined), [isWalking, wakeLock]);
 
-    keepAwake.activate();
-
-    return () => keepAwake.deactivate();
-  }, [isWalking, keepAwake]);
-
+  // Closing the screen ends the walk.
   useEffect(() => () => dispatch(stopWalk()), [dispatch]);
 
   return null;
