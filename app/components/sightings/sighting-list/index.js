@@ -7,8 +7,7 @@ import Button from 'components/common/button';
 import EmptyState from 'components/common/empty-state';
 import ScrollContent from 'components/common/scroll-content';
 import Section from 'components/common/section';
-import SkeletonGroup from 'components/common/skeleton-group';
-import SkeletonRow from 'components/common/skeleton-row';
+import SkeletonList from 'components/common/skeleton-list';
 import AchievementSummary from 'components/sightings/achievement-summary';
 import CollectionProgress from 'components/sightings/collection-progress';
 import SightingCard from 'components/sightings/sighting-card';
@@ -32,11 +31,7 @@ function NoSightings() {
   if (!isRehydrated) {
     return (
       <ScrollContent>
-        <SkeletonGroup>
-          <SkeletonRow />
-          <SkeletonRow />
-          <SkeletonRow />
-        </SkeletonGroup>
+        <SkeletonList rowCount={3} />
       </ScrollContent>
     );
   }

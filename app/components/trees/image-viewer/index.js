@@ -8,6 +8,7 @@ import Text from 'components/common/text';
 import Illustration from 'components/trees/illustration';
 import ImageKindTabs from 'components/trees/image-kind-tabs';
 import { IMAGE_KINDS } from 'helpers/treeCatalog';
+import { useLayoutSize } from 'hooks/useLayoutSize';
 import { useStyles } from 'hooks/useStyles';
 
 import createStyles from './styles';
@@ -19,18 +20,15 @@ export default function ImageViewer({ tree, initialImageKind }) {
   const { t } = useTranslation();
   const galleryRef = useRef(null);
   const [imageKind, setImageKind] = useState(initialImageKind);
-  const [imageSize, setImageSize] = useState(0);
-
-  function fitImageSize({ nativeEvent: { layout } }) {
-    setImageSize(Math.min(layout.width, layout.height));
-  }
+  const [viewSize, handleLayout] = useLayoutSize();
+  const imageSize = viewSize ? Math.min(viewSize.width, viewSize.height) : 0;
 
   function renderImage(kind) {
     const label = t('trees.imageLabel', { name: tree.commonName, imageKind: t(`trees.imageKinds.${kind}`) });
 
     return (
       <View accessible role="img" aria-label={label} aria-hidden={kind !== imageKind}>
-        <Illustration imageUrl={tree.imageUrls[kind]} size={imageSize} style={styles.illustration} />
+        <Illustration isZoomable imageUrl={tree.imageUrls[kind]} size={imageSize} style={styles.illustration} />
       </View>
     );
   }
@@ -46,7 +44,7 @@ export default function ImageViewer({ tree, initialImageKind }) {
           <Text variant="secondary">{t('trees.zoomHint')}</Text>
         </View>
       </View>
-      <View style={styles.gallery} onLayout={fitImageSize}>
+      <View style={styles.gallery} onLayout={handleLayout}>
         <Gallery
           ref={galleryRef}
           data={IMAGE_KINDS}
