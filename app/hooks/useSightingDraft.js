@@ -14,12 +14,13 @@ function createEmptyFields(treeId) {
 /** Holds the unsaved fields of `sighting`, or of a new sighting of `treeId`. */
 export function useSightingDraft({ sighting, treeId }) {
   const { forests } = useForests();
-  const { position } = usePosition();
+  const { position, status } = usePosition();
   const [initialFields] = useState(() => sighting ?? createEmptyFields(treeId));
   const [changes, setChanges] = useState({});
 
   const [nearest] = useMemo(() => (position ? getNearestForests(forests, position, 1) : []), [forests, position]);
-  const isPreselected = !sighting && nearest?.distanceKm <= PRESELECTION_RADIUS_KM;
+  // A last known position can be from yesterday's forest.
+  const isPreselected = !sighting && status === 'found' && nearest?.distanceKm <= PRESELECTION_RADIUS_KM;
   const defaultFields = isPreselected ? { ...initialFields, forestId: nearest.forest.id } : initialFields;
 
   return {

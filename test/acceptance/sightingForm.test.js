@@ -1,8 +1,10 @@
 import { fireEvent } from '@testing-library/react-native';
 import { Button } from 'react-native';
 
+import { MINUTE_MS } from 'config/constants';
+
 import { buildForest, buildForestAt } from '../factories';
-import { getScreen, pressButton, pressElement, renderApp } from '../renderApp';
+import { advanceTime, getScreen, pressButton, pressElement, renderApp } from '../renderApp';
 import { enterText, openSightingForm } from '../treeSteps';
 
 const FORESTS = [buildForest(), buildForestAt('Kielder', { lat: 55.23, lng: -2.58 })];
@@ -67,6 +69,16 @@ describe('the forest', () => {
 
   it('is empty when the nearest forest is 31 km away', async () => {
     const app = await renderForm({ position: PENRITH });
+
+    expect(await saveAndGetSightings(app)).toMatchObject([{ forestId: null }]);
+  });
+
+  it('is empty when only a last known position is near a forest', async () => {
+    const app = await renderApp({ forests: FORESTS });
+    await app.setPosition(null);
+    await advanceTime(5 * MINUTE_MS);
+
+    await openSightingForm('Yew');
 
     expect(await saveAndGetSightings(app)).toMatchObject([{ forestId: null }]);
   });
