@@ -1,25 +1,25 @@
 import { formatDate, formatDistance, formatDuration, formatMegabytes, formatTime } from 'helpers/format';
 
 it.each([
-  [5.94, 'km', '5.9 km'],
-  [10, 'mi', '6.2 mi'],
-  [0, 'km', '0.0 km']
+  [5.94, 'km', '5.9\u00a0km'],
+  [10, 'mi', '6.2\u00a0mi'],
+  [0, 'km', '0.0\u00a0km']
 ])('formats %d km in %s as "%s"', (distanceKm, units, expectedText) => {
   expect(formatDistance(distanceKm, units)).toBe(expectedText);
 });
 
 it.each([
-  [45, '45 min'],
-  [120, '2 h'],
-  [105, '1 h 45 min']
+  [45, '45\u00a0min'],
+  [120, '2\u00a0h'],
+  [105, '1\u00a0h 45\u00a0min']
 ])('formats %d minutes as "%s"', (durationMin, expectedText) => {
   expect(formatDuration(durationMin)).toBe(expectedText);
 });
 
 it.each([
-  [0, '0.0 MB'],
-  [900, '0.1 MB'],
-  [12_400_000, '12.4 MB']
+  [0, '0.0\u00a0MB'],
+  [900, '0.1\u00a0MB'],
+  [12_400_000, '12.4\u00a0MB']
 ])('formats %d bytes as "%s"', (sizeBytes, expectedText) => {
   expect(formatMegabytes(sizeBytes)).toBe(expectedText);
 });

@@ -78,7 +78,7 @@ describe('the download control on Forest detail', () => {
     expect(platform.dialogs.getAlert()).toMatchObject({
       title: 'Not enough storage',
       message:
-        'Whinlatter needs 51.0 MB of free storage, which includes 50 MB to keep your phone running well. Free up 0.1 MB and try again.'
+        'Whinlatter needs 51.0\u00a0MB of free storage, which includes 50\u00a0MB to keep your phone running well. Free up 0.1\u00a0MB and try again.'
     });
     expect(getScreen().getByText('Download for offline')).toBeOnTheScreen();
   });

@@ -9,7 +9,6 @@ import { isInProgress } from 'store/downloads';
 
 import createStyles from './styles';
 
-const NO_BREAK_SPACE = '\u00a0';
 const STATUS_COLORS = { ready: 'primary', stale: 'warning', failed: 'error' };
 
 /** The status and size of a result of useDownload, with a bar while it is in progress. */
@@ -24,7 +23,7 @@ export default function DownloadStatus({ download }) {
         <Text variant="secondary" color={color} font={color && 'semiBold'}>
           {formatDownloadStatus(download)}
         </Text>
-        {` · ${formatDownloadSize(download.bytes).replace(' ', NO_BREAK_SPACE)}`}
+        {` · ${formatDownloadSize(download.bytes)}`}
       </Text>
       {isInProgress(download) && (
         <ProgressBar progress={download.progress} label={t('downloads.progressLabel', { name: download.name })} />
