@@ -29,7 +29,10 @@ export default function BottomSheet({ title, onClose, children }) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <Pressable aria-hidden tabIndex={-1} style={styles.backdrop} onPress={onClose} />
-        <View style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }]}>
+        <View
+          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }]}
+          onAccessibilityEscape={onClose}
+        >
           <View style={styles.header}>
             <Text variant="section" role="heading" style={styles.title}>
               {title}
