@@ -9,29 +9,37 @@ import { useStyles } from 'hooks/useStyles';
 
 import createStyles from './styles';
 
-/** The forest's thumbnail, or with `isHero` its full photo. An illustration replaces a missing or failed photo. */
-export default function ForestImage({ forest, isHero = false, style }) {
-  const styles = useStyles(createStyles);
+/** Fills its parent with the image at the media URL `url`, or with `fallback` when that is absent or fails to load. */
+function Photo({ url, fallback = null }) {
   const { Image } = usePlatform().components;
-  const uri = useMediaUri(isHero ? forest.heroImageUrl : forest.thumbnailUrl);
+  const uri = useMediaUri(url);
   const isConnected = useIsConnected();
   const [failedRequest, setFailedRequest] = useState(null);
 
   // A change of either value allows another attempt.
   const hasFailed = failedRequest?.uri === uri && failedRequest.isConnected === isConnected;
+  if (!uri || hasFailed) {
+    return fallback;
+  }
+
+  return (
+    <Image
+      uri={uri}
+      resizeMode="cover"
+      style={StyleSheet.absoluteFill}
+      onError={() => setFailedRequest({ uri, isConnected })}
+    />
+  );
+}
+
+/** The forest's thumbnail or an illustration. With `isHero`, the full photo covers it once that has loaded. */
+export default function ForestImage({ forest, isHero = false, style }) {
+  const styles = useStyles(createStyles);
 
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      {uri && !hasFailed ? (
-        <Image
-          uri={uri}
-          resizeMode="cover"
-          style={StyleSheet.absoluteFill}
-          onError={() => setFailedRequest({ uri, isConnected })}
-        />
-      ) : (
-        <WoodlandIllustration seedText={forest.id} />
-      )}
+      <Photo url={forest.thumbnailUrl} fallback={<WoodlandIllustration seedText={forest.id} />} />
+      {isHero && <Photo url={forest.heroImageUrl} />}
     </View>
   );
 }
