@@ -2,6 +2,7 @@ import i18next from 'i18next';
 
 import { darkTheme, lightTheme } from 'config/theme';
 import { SCREENS } from 'navigation/screenNames';
+import { isTabScreen } from 'navigation/tabs';
 
 // A pushed screen that is not listed here has no top bar and draws its own back button.
 const TOP_BAR_TITLE_KEYS = {
@@ -66,4 +67,8 @@ export function getPushedScreenOptions(screenName, title) {
     bottomTabs: { visible: false },
     topBar: titleKey ? { visible: true, title: { text: title ?? i18next.t(titleKey) } } : { visible: false }
   };
+}
+
+export function needsBackButton(screenName) {
+  return !isTabScreen(screenName) && !TOP_BAR_TITLE_KEYS[screenName];
 }

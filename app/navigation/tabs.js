@@ -17,6 +17,10 @@ export function getTabId(screenName) {
   return `${screenName}.Tab`;
 }
 
+export function isTabScreen(screenName) {
+  return TABS.some(tab => tab.screenName === screenName);
+}
+
 function getTabLayout({ screenName, labelKey, icon }, tabIndex) {
   const rootScreen = {
     name: screenName,

@@ -1,6 +1,9 @@
 import { useSyncExternalStore } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 
+import ScreenError from 'components/screen-error';
 import ScreenProviders from 'components/screen-providers';
+import { needsBackButton } from 'navigation/options';
 import { SCREENS } from 'navigation/screenNames';
 
 // A screen's module is evaluated when the screen first renders, which keeps it out of the launch.
@@ -25,13 +28,17 @@ const SCREEN_LOADERS = {
   [SCREENS.trees]: () => require('screens/trees')
 };
 
-function createScreenRoot(loadScreen, services) {
+function createScreenRoot(screenName, services) {
   const { screenTracker } = services;
 
   function LazyScreen(props) {
-    const { default: Screen } = loadScreen();
+    const { default: Screen } = SCREEN_LOADERS[screenName]();
 
     return <Screen {...props} />;
+  }
+
+  function renderError({ resetErrorBoundary }) {
+    return <ScreenError hasBackButton={needsBackButton(screenName)} resetErrorBoundary={resetErrorBoundary} />;
   }
 
   /** With `isDeferred`, the screen's code and data load when it first appears. */
@@ -43,14 +50,14 @@ function createScreenRoot(loadScreen, services) {
 
     return (
       <ScreenProviders services={services} componentId={componentId}>
-        {shouldRender && <LazyScreen {...screenProps} />}
+        <ErrorBoundary fallbackRender={renderError}>{shouldRender && <LazyScreen {...screenProps} />}</ErrorBoundary>
       </ScreenProviders>
     );
   };
 }
 
 export function registerAppScreens(services) {
-  for (const [screenName, loadScreen] of Object.entries(SCREEN_LOADERS)) {
-    services.platform.navigation.registerComponent(screenName, () => createScreenRoot(loadScreen, services));
+  for (const screenName of Object.keys(SCREEN_LOADERS)) {
+    services.platform.navigation.registerComponent(screenName, () => createScreenRoot(screenName, services));
   }
 }

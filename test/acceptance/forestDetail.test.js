@@ -1,3 +1,5 @@
+import { fireEvent } from '@testing-library/react-native';
+
 import { buildDailyHours, buildForest, buildNotice, buildOpeningRule, buildTrail } from '../factories';
 import { advanceTime, getScreen, pressButton, pressElement, renderApp } from '../renderApp';
 
@@ -124,6 +126,25 @@ it('names the trail and the last date of a notice', async () => {
   await renderForestDetail({ trails: [buildTrail()], notices: [notice] });
 
   expect(getScreen().getByText('Beck Loop · Until 22 Jan')).toBeOnTheScreen();
+});
+
+it('shows the thumbnail when the full photo fails to load', async () => {
+  const getImage = name => getScreen().getByTestId(`image:http://api.test/media/${name}`, { hidden: true });
+  await renderForestDetail({ heroImageUrl: '/media/hero.jpg', thumbnailUrl: '/media/thumbnail.jpg' });
+
+  fireEvent(getImage('hero.jpg'), 'error');
+
+  expect(getImage('thumbnail.jpg')).toBeOnTheScreen();
+});
+
+it('leads back to Nearby after a rendering error', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  await renderForestDetail({ trails: null });
+  expect(getScreen().getByText('Something went wrong')).toBeOnTheScreen();
+
+  await pressButton('Back');
+
+  expect(getScreen().getByText('Forests near you')).toBeOnTheScreen();
 });
 
 it('does not treat a 404 as offline', async () => {

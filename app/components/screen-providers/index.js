@@ -1,11 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
-import ScreenError from 'components/screen-error';
 import { getTheme } from 'config/theme';
 import { ComponentIdContext } from 'hooks/useComponentId';
 import { ServicesContext } from 'hooks/useServices';
@@ -22,9 +20,7 @@ export default function ScreenProviders({ services, componentId, children }) {
           <StoreProvider store={services.store}>
             <QueryClientProvider client={services.queryClient}>
               <GestureHandlerRootView>
-                <SafeAreaProvider>
-                  <ErrorBoundary FallbackComponent={ScreenError}>{children}</ErrorBoundary>
-                </SafeAreaProvider>
+                <SafeAreaProvider>{children}</SafeAreaProvider>
               </GestureHandlerRootView>
             </QueryClientProvider>
           </StoreProvider>
