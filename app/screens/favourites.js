@@ -9,18 +9,18 @@ import Screen from 'components/common/screen';
 import ScrollContent from 'components/common/scroll-content';
 import FavouriteList from 'components/favourites/favourite-list';
 import FavouritesHeader from 'components/favourites/favourites-header';
+import { useFavouriteForests } from 'hooks/useFavouriteForests';
 import { useForests } from 'hooks/useForests';
 import { useManifestIndex } from 'hooks/useManifestIndex';
 import { useUpdateCheck } from 'hooks/useUpdateCheck';
 import { selectDownloads } from 'store/downloads';
-import { selectFavourites } from 'store/favourites';
 
 export default function FavouritesScreen() {
   const { t } = useTranslation();
-  const favourites = useSelector(selectFavourites);
   const hasDownloads = useSelector(state => selectDownloads(state).length > 0);
   const storedForestsById = useManifestIndex(index => index.getStoredForestsById());
   const forestList = useForests();
+  const favourites = useFavouriteForests(forestList.forests);
   const updateCheck = useUpdateCheck();
 
   const isOffline = forestList.isOffline || updateCheck.isOffline;
@@ -31,7 +31,7 @@ export default function FavouritesScreen() {
       <OfflineBanner isOffline={isOffline} savedAt={savedAt} />
       <ScrollContent onRefresh={() => Promise.all([forestList.refetch(), updateCheck.refetch()])}>
         <FavouritesHeader favouriteCount={favourites.length} />
-        <FavouriteList favourites={favourites} forestList={forestList} storedForestsById={storedForestsById} />
+        <FavouriteList favourites={favourites} forestList={forestList} />
         {favourites.length > 0 && !hasDownloads && !isOffline && (
           <Callout icon={CloudOff} message={t('favourites.hint')} />
         )}

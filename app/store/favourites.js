@@ -8,7 +8,9 @@ const favouritesSlice = createSlice({
     addFavourite: {
       prepare: forestId => ({ payload: { forestId, addedAt: new Date().toISOString() } }),
       reducer(state, { payload: favourite }) {
-        state.byForestId[favourite.forestId] ??= favourite;
+        if (!Object.hasOwn(state.byForestId, favourite.forestId)) {
+          state.byForestId[favourite.forestId] = favourite;
+        }
       }
     },
     removeFavourite(state, { payload: forestId }) {
@@ -25,7 +27,7 @@ export const selectFavourites = createSelector([state => state.favourites.byFore
 );
 
 export function selectIsFavourite(state, forestId) {
-  return forestId in state.favourites.byForestId;
+  return Object.hasOwn(state.favourites.byForestId, forestId);
 }
 
 export default favouritesSlice.reducer;

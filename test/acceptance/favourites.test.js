@@ -108,6 +108,15 @@ describe('a downloaded favourite', () => {
     expect(getScreen().getByText('Offline')).toBeOnTheScreen();
   });
 
+  it('stays in the Favourites strip after the server withdrew it', async () => {
+    const app = await renderWithDownload(CONTENT);
+    app.api.content.forests = [buildForest({ id: 'kielder', name: 'Kielder' })];
+
+    await app.restart();
+
+    expect(getScreen().getByText('Whinlatter')).toBeOnTheScreen();
+  });
+
   it('shows "Update available" after the content version changed', async () => {
     await renderDownloadedFavourite(NEW_CONTENT);
 
@@ -141,13 +150,21 @@ describe('a downloaded favourite', () => {
     expect(getScreen().getByText('Your earlier download still works')).toBeOnTheScreen();
   });
 
-  it('stays listed without files after its download is removed', async () => {
+  it('stays listed after its download is removed', async () => {
     const app = await renderDownloadedFavourite();
 
     await selectOption('Remove download');
     await app.pressAlertButton('Remove');
 
     expect(getScreen().getByText('Not downloaded · 0.1 MB')).toBeOnTheScreen();
+  });
+
+  it('loses its files when its download is removed', async () => {
+    const app = await renderDownloadedFavourite();
+
+    await selectOption('Remove download');
+    await app.pressAlertButton('Remove');
+
     expect(await listDownloadDirectories(app)).toEqual([]);
   });
 

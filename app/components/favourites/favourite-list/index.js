@@ -5,20 +5,19 @@ import { useSelector } from 'react-redux';
 import Button from 'components/common/button';
 import EmptyState from 'components/common/empty-state';
 import NeedsConnection from 'components/common/needs-connection';
-import SkeletonGroup from 'components/common/skeleton-group';
-import SkeletonRow from 'components/common/skeleton-row';
+import SkeletonList from 'components/common/skeleton-list';
 import FavouriteCard from 'components/favourites/favourite-card';
 import UnlistedFavourite from 'components/favourites/unlisted-favourite';
 import { useNavigation } from 'hooks/useNavigation';
 import { SCREENS } from 'navigation/screenNames';
 import { selectIsRehydrated } from 'store';
 
-/** `forestList` is the result of useForests. */
-export default function FavouriteList({ favourites, forestList, storedForestsById }) {
+/** `favourites` is from useFavouriteForests, and `forestList` from useForests. */
+export default function FavouriteList({ favourites, forestList }) {
   const { t } = useTranslation();
   const { selectTab } = useNavigation();
   const isRehydrated = useSelector(state => selectIsRehydrated(state, 'favourites'));
-  const hasForestRecords = forestList.forests.length > 0 || storedForestsById.size > 0;
+  const hasForestRecords = forestList.forests.length > 0 || favourites.some(({ forest }) => forest);
 
   if (isRehydrated && favourites.length === 0) {
     return (
@@ -29,13 +28,7 @@ export default function FavouriteList({ favourites, forestList, storedForestsByI
   }
 
   if (!isRehydrated || (!hasForestRecords && forestList.isLoading)) {
-    return (
-      <SkeletonGroup>
-        <SkeletonRow />
-        <SkeletonRow />
-        <SkeletonRow />
-      </SkeletonGroup>
-    );
+    return <SkeletonList rowCount={3} />;
   }
 
   if (!hasForestRecords && forestList.isOffline) {
@@ -48,14 +41,11 @@ export default function FavouriteList({ favourites, forestList, storedForestsByI
     );
   }
 
-  return favourites.map(({ forestId }) => {
-    const storedForest = storedForestsById.get(forestId);
-    const forest = storedForest?.forest ?? forestList.forests.find(({ id }) => id === forestId);
-
-    return forest ? (
-      <FavouriteCard key={forestId} forest={forest} isWithdrawn={storedForest?.isWithdrawn} />
+  return favourites.map(({ forestId, forest, isWithdrawn }) =>
+    forest ? (
+      <FavouriteCard key={forestId} forest={forest} isWithdrawn={isWithdrawn} />
     ) : (
       <UnlistedFavourite key={forestId} forestId={forestId} />
-    );
-  });
+    )
+  );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import SkeletonGroup from 'components/common/skeleton-group';
-import SkeletonRow from 'components/common/skeleton-row';
+import SkeletonList from 'components/common/skeleton-list';
 import FavouriteCard from 'components/favourites/favourite-card';
 import { useForest } from 'hooks/useForest';
 
@@ -11,11 +10,7 @@ export default function UnlistedFavourite({ forestId }) {
   const { forest, isLoading, isWithdrawn } = useForest(forestId);
 
   if (isLoading) {
-    return (
-      <SkeletonGroup>
-        <SkeletonRow />
-      </SkeletonGroup>
-    );
+    return <SkeletonList rowCount={1} />;
   }
 
   return (

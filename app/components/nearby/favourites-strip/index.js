@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import Card from 'components/common/card';
 import HorizontalList from 'components/common/horizontal-list';
@@ -8,11 +7,11 @@ import Section from 'components/common/section';
 import Text from 'components/common/text';
 import DownloadBadge from 'components/downloads/download-badge';
 import ForestThumbnail from 'components/forest/forest-thumbnail';
+import { useFavouriteForests } from 'hooks/useFavouriteForests';
 import { useNavigation } from 'hooks/useNavigation';
 import { useOpenForest } from 'hooks/useOpenForest';
 import { useStyles } from 'hooks/useStyles';
 import { SCREENS } from 'navigation/screenNames';
-import { selectFavourites } from 'store/favourites';
 
 import createStyles from './styles';
 
@@ -21,9 +20,9 @@ export default function FavouritesStrip({ forests }) {
   const { t } = useTranslation();
   const { selectTab } = useNavigation();
   const openForest = useOpenForest();
-  const favouriteForests = useSelector(selectFavourites).flatMap(({ forestId }) =>
-    forests.filter(forest => forest.id === forestId)
-  );
+  const favouriteForests = useFavouriteForests(forests)
+    .map(({ forest }) => forest)
+    .filter(Boolean);
 
   if (favouriteForests.length === 0) {
     return null;
