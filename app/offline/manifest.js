@@ -39,7 +39,7 @@ export function createSnapshot(forest, trailId) {
   return trail ? { contentVersion, files: files.filter(({ url }) => url === trail.mapFileUrl), trails: [trail] } : null;
 }
 
-export function isManifestStale({ trailId, snapshot, forest, isWithdrawn }) {
+function isManifestStale({ trailId, snapshot, forest, isWithdrawn }) {
   const latestSnapshot = createSnapshot(forest, trailId);
 
   if (isWithdrawn || !latestSnapshot || latestSnapshot.contentVersion === snapshot.contentVersion) {

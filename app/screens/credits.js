@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import LinkRow from 'components/common/link-row';
 import Screen from 'components/common/screen';
 import ScrollContent from 'components/common/scroll-content';
 import Section from 'components/common/section';
 import Text from 'components/common/text';
-import LinkRow from 'components/settings/link-row';
 import { CREDIT_GROUPS } from 'config/credits';
 import { useOpenUrl } from 'hooks/useOpenUrl';
 import { useTheme } from 'hooks/useTheme';

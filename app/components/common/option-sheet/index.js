@@ -3,10 +3,7 @@ import { ScrollView } from 'react-native';
 import BottomSheet from 'components/common/bottom-sheet';
 import OptionRow from 'components/common/option-row';
 
-/**
- * A sheet of `options`, each `{ value, label, icon, isDestructive }`, that closes on selection.
- * With `value` it is a single choice, and without it a list of actions.
- */
+/** A single choice from `options`, each `{ value, label, icon }`, that closes on selection. */
 export default function OptionSheet({ title, options, value, onSelect, onClose }) {
   function selectOption(optionValue) {
     onClose();
@@ -19,7 +16,7 @@ export default function OptionSheet({ title, options, value, onSelect, onClose }
         {options.map(({ value: optionValue, ...rowProps }) => (
           <OptionRow
             key={rowProps.label}
-            isSelected={value === undefined ? undefined : optionValue === value}
+            isSelected={optionValue === value}
             onPress={() => selectOption(optionValue)}
             {...rowProps}
           />

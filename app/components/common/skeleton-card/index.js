@@ -5,12 +5,12 @@ import { useStyles } from 'hooks/useStyles';
 import createStyles from './styles';
 
 /** A placeholder in the shape of a card with a picture above its text. */
-export default function SkeletonCard({ imageHeight = 176 }) {
+export default function SkeletonCard() {
   const styles = useStyles(createStyles);
 
   return (
     <Card style={styles.card}>
-      <Skeleton height={imageHeight} borderRadius={12} />
+      <Skeleton height={176} borderRadius={12} />
       <Skeleton width="50%" height={20} />
       <Skeleton width="70%" />
     </Card>

@@ -3,8 +3,8 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 
 import IconDisc from 'components/common/icon-disc';
+import LinkRow from 'components/common/link-row';
 import Section from 'components/common/section';
-import LinkRow from 'components/settings/link-row';
 import { useLocationPermission } from 'hooks/useLocationPermission';
 import { usePlatform } from 'hooks/usePlatform';
 
