@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 
-import { writeProjectFile } from '../icons/output.mjs';
+import { writeProjectFile } from '../output.mjs';
 import { createLabelPainter } from './labels.mjs';
 import { readLayers } from './layers.mjs';
 import { getCoverageBox, TILE_SIZE_PX } from './projection.mjs';

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
+import { writeProjectFile } from '../output.mjs';
 import { createLogoSvg, ICON_BACKGROUND_COLOR, PALETTES } from './logo.mjs';
-import { writeProjectFile } from './output.mjs';
 
 const IOS_CATALOG_DIRECTORY = 'ios/Spinney/Images.xcassets';
 const IOS_ICON = { sizePx: 1024, logoFraction: 0.8 };

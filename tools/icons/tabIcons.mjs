@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
-import { writeScaledImages } from './output.mjs';
+import { writeScaledImages } from '../output.mjs';
 
 const LUCIDE_NAME_BY_TAB = {
   nearby: 'compass',

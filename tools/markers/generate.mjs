@@ -1,5 +1,5 @@
 import { lightTheme } from '../../app/config/theme.js';
-import { writeScaledImages } from '../icons/output.mjs';
+import { writeScaledImages } from '../output.mjs';
 import { drawMarker } from './drawMarker.mjs';
 
 // The base map is light in both colour schemes.

@@ -1,7 +1,8 @@
-import { mkdir, readdir, writeFile } from 'node:fs/promises';
+import { readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-
 import { format, resolveConfig } from 'prettier';
+
+import { writeProjectFile } from '../output.mjs';
 
 const ASSETS_DIRECTORY = path.resolve(import.meta.dirname, '../../app/assets');
 
@@ -9,11 +10,8 @@ export function getAssetPath(imageUrl) {
   return path.join(ASSETS_DIRECTORY, imageUrl);
 }
 
-export async function writeImage(imageUrl, image) {
-  const imagePath = getAssetPath(imageUrl);
-
-  await mkdir(path.dirname(imagePath), { recursive: true });
-  await writeFile(imagePath, image);
+export function writeImage(imageUrl, image) {
+  return writeProjectFile(`app/assets/${imageUrl}`, image);
 }
 
 /**

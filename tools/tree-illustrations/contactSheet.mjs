@@ -1,13 +1,11 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import path from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { createCanvas, loadImage } from '@napi-rs/canvas';
+import chunk from 'lodash/chunk.js';
 
-import { createCanvas, GlobalFonts, loadImage } from '@napi-rs/canvas';
-
+import { loadFont } from '../fonts.mjs';
+import { writeProjectFile } from '../output.mjs';
 import { getAssetPath } from './assets.mjs';
 
-const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../reports/tree-illustrations');
-const FONT_URL = import.meta.resolve('@expo-google-fonts/fira-sans/400Regular/FiraSans_400Regular.ttf');
+const OUTPUT_DIRECTORY = 'reports/tree-illustrations';
 const COLUMN_COUNT = 5;
 const IMAGES_PER_SHEET = 15;
 const CELL_SIZE_PX = 380;
@@ -21,7 +19,7 @@ async function renderSheet(imageUrls) {
   context.fillRect(0, 0, canvas.width, canvas.height);
   Object.assign(context, {
     fillStyle: '#1D2A20',
-    font: '20px Fira Sans',
+    font: loadFont('FiraSans-Regular', 20),
     textAlign: 'center',
     imageSmoothingQuality: 'high'
   });
@@ -42,13 +40,11 @@ async function renderSheet(imageUrls) {
  */
 export async function writeContactSheets(kind, imageUrls) {
   const sheetPaths = [];
-  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  GlobalFonts.registerFromPath(fileURLToPath(FONT_URL), 'Fira Sans');
 
-  for (let offset = 0; offset < imageUrls.length; offset += IMAGES_PER_SHEET) {
-    const sheetPath = path.join(OUTPUT_DIRECTORY, `${kind}-${sheetPaths.length + 1}.jpg`);
+  for (const [index, sheetImageUrls] of chunk(imageUrls, IMAGES_PER_SHEET).entries()) {
+    const sheetPath = `${OUTPUT_DIRECTORY}/${kind}-${index + 1}.jpg`;
 
-    await writeFile(sheetPath, await renderSheet(imageUrls.slice(offset, offset + IMAGES_PER_SHEET)));
+    await writeProjectFile(sheetPath, await renderSheet(sheetImageUrls));
     sheetPaths.push(sheetPath);
   }
 

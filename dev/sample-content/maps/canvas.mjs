@@ -1,12 +1,6 @@
-import { fileURLToPath } from 'node:url';
-import { GlobalFonts } from '@napi-rs/canvas';
+import { loadFont } from '../../../tools/fonts.mjs';
 
-const FONT_FAMILY = 'Fira Sans';
-const FONT_URL = import.meta.resolve('@expo-google-fonts/fira-sans/500Medium/FiraSans_500Medium.ttf');
-
-GlobalFonts.registerFromPath(fileURLToPath(FONT_URL), FONT_FAMILY);
-
-export const COLOURS = {
+export const COLORS = {
   openGround: '#F3F1DF',
   woodland: '#D3E5B4',
   denseWoodland: '#C6DDA5',
@@ -32,39 +26,39 @@ function traceLines(context, lines) {
   }
 }
 
-export function strokeLine(context, points, { colour, width, dash = [] }) {
+export function strokeLine(context, points, { color, width, dash = [] }) {
   traceLines(context, [points]);
-  context.strokeStyle = colour;
+  context.strokeStyle = color;
   context.lineWidth = width;
   context.setLineDash(dash);
   context.stroke();
 }
 
-export function fillRings(context, rings, colour) {
+export function fillRings(context, rings, color) {
   traceLines(context, rings);
-  context.fillStyle = colour;
+  context.fillStyle = color;
   context.fill('evenodd');
 }
 
-export function fillRoundedBox(context, [centreX, centreY], { width, height = width, radius, colour }) {
+export function fillRoundedBox(context, [centreX, centreY], { width, height = width, radius, color }) {
   context.beginPath();
   context.roundRect(centreX - width / 2, centreY - height / 2, width, height, radius);
-  context.fillStyle = colour;
+  context.fillStyle = color;
   context.fill();
 }
 
-export function drawLabel(context, text, [x, y], { size, colour, align = 'center', haloColour }) {
+export function drawLabel(context, text, [x, y], { size, color, align = 'center', haloColor }) {
   const baselineY = y + 0.35 * size;
-  context.font = `${size}px "${FONT_FAMILY}"`;
+  context.font = loadFont('FiraSans-Medium', size);
   context.textAlign = align;
 
-  if (haloColour) {
-    context.strokeStyle = haloColour;
+  if (haloColor) {
+    context.strokeStyle = haloColor;
     context.lineWidth = size / 2.5;
     context.setLineDash([]);
     context.strokeText(text, x, baselineY);
   }
 
-  context.fillStyle = colour;
+  context.fillStyle = color;
   context.fillText(text, x, baselineY);
 }

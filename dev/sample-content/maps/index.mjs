@@ -1,6 +1,6 @@
 import { createCanvas } from '@napi-rs/canvas';
 
-import { COLOURS, drawLabel, fillRings, fillRoundedBox, strokeLine } from './canvas.mjs';
+import { COLORS, drawLabel, fillRings, fillRoundedBox, strokeLine } from './canvas.mjs';
 import { getCumulativeLengths } from './geometry.mjs';
 import { drawLandscape } from './landscape.mjs';
 import { SHEET_HEIGHT, SHEET_WIDTH } from './sheet.mjs';
@@ -15,8 +15,8 @@ const SCALE_BAR_MAX_WIDTH = 84;
 function drawRoute(context, sheet, route) {
   const points = route.map(sheet.toUnits);
 
-  strokeLine(context, points, { colour: COLOURS.paper, width: 7.5 });
-  strokeLine(context, points, { colour: COLOURS.route, width: 4 });
+  strokeLine(context, points, { color: COLORS.paper, width: 7.5 });
+  strokeLine(context, points, { color: COLORS.route, width: 4 });
 }
 
 function drawKilometreMarkers(context, sheet, route) {
@@ -25,29 +25,29 @@ function drawKilometreMarkers(context, sheet, route) {
   for (let kilometre = 1; kilometre * 1000 < lengths.at(-1); kilometre++) {
     const point = sheet.toUnits(route[lengths.findIndex(length => length >= kilometre * 1000)]);
 
-    fillRoundedBox(context, point, { width: 11, radius: 5.5, colour: COLOURS.route });
-    fillRoundedBox(context, point, { width: 8.6, radius: 4.3, colour: COLOURS.paper });
-    drawLabel(context, String(kilometre), point, { size: 6.2, colour: COLOURS.route });
+    fillRoundedBox(context, point, { width: 11, radius: 5.5, color: COLORS.route });
+    fillRoundedBox(context, point, { width: 8.6, radius: 4.3, color: COLORS.paper });
+    drawLabel(context, String(kilometre), point, { size: 6.2, color: COLORS.route });
   }
 }
 
 function drawCarPark(context, sheet) {
   const [startX, startY] = sheet.toUnits([0, 0]);
-  fillRoundedBox(context, [startX, startY], { width: 13, radius: 6.5, colour: COLOURS.paper });
-  fillRoundedBox(context, [startX, startY], { width: 9.5, radius: 4.75, colour: COLOURS.route });
+  fillRoundedBox(context, [startX, startY], { width: 13, radius: 6.5, color: COLORS.paper });
+  fillRoundedBox(context, [startX, startY], { width: 9.5, radius: 4.75, color: COLORS.route });
 
   // The symbol is below the start, where the position dot of a visitor in the car park does not cover it.
   const point = [startX, startY + 24];
-  fillRoundedBox(context, point, { width: 25, radius: 7, colour: COLOURS.paper });
-  fillRoundedBox(context, point, { width: 22, radius: 5.5, colour: COLOURS.carPark });
-  drawLabel(context, 'P', point, { size: 16, colour: COLOURS.paper });
+  fillRoundedBox(context, point, { width: 25, radius: 7, color: COLORS.paper });
+  fillRoundedBox(context, point, { width: 22, radius: 5.5, color: COLORS.carPark });
+  drawLabel(context, 'P', point, { size: 16, color: COLORS.paper });
 }
 
 function drawLegend(context, sheet) {
   const { x, y, width, height } = LEGEND;
   const barMetres = SCALE_BAR_LENGTHS_METRES.find(metres => metres / sheet.metresPerUnit <= SCALE_BAR_MAX_WIDTH);
   const barWidth = barMetres / sheet.metresPerUnit;
-  const textStyle = { size: 8, colour: COLOURS.ink, align: 'left' };
+  const textStyle = { size: 8, color: COLORS.ink, align: 'left' };
   const northArrow = [
     [14, 15],
     [19, 30],
@@ -56,13 +56,13 @@ function drawLegend(context, sheet) {
   ];
 
   context.translate(x, y);
-  fillRoundedBox(context, [width / 2, height / 2], { width, height, radius: 8, colour: COLOURS.paper });
+  fillRoundedBox(context, [width / 2, height / 2], { width, height, radius: 8, color: COLORS.paper });
 
-  drawLabel(context, 'N', [14, 9.5], { size: 8, colour: COLOURS.ink });
-  fillRings(context, [northArrow], COLOURS.ink);
+  drawLabel(context, 'N', [14, 9.5], { size: 8, color: COLORS.ink });
+  fillRings(context, [northArrow], COLORS.ink);
 
   context.fillRect(28, 10, barWidth, 4);
-  context.fillStyle = COLOURS.paper;
+  context.fillStyle = COLORS.paper;
   context.fillRect(28 + barWidth / 2, 10.7, barWidth / 2 - 0.7, 2.6);
   drawLabel(context, `${barMetres} m`, [32 + barWidth, 12], textStyle);
 

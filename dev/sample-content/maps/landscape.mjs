@@ -1,6 +1,6 @@
 import { contours } from 'd3-contour';
 
-import { COLOURS, drawLabel, fillRings, strokeLine } from './canvas.mjs';
+import { COLORS, drawLabel, fillRings, strokeLine } from './canvas.mjs';
 import { sampleCurve } from './geometry.mjs';
 import { createRandom } from './random.mjs';
 import { SHEET_HEIGHT, SHEET_WIDTH } from './sheet.mjs';
@@ -37,9 +37,9 @@ function getIsolines(sheet, getValue, thresholds) {
 function drawWoodland(context, sheet, terrain) {
   const [woodland, denseWoodland] = getIsolines(sheet, terrain.getTreeCover, [0, DENSE_TREE_COVER]);
 
-  fillRings(context, woodland.rings, COLOURS.woodland);
-  fillRings(context, denseWoodland.rings, COLOURS.denseWoodland);
-  woodland.rings.forEach(ring => strokeLine(context, ring, { colour: COLOURS.woodlandEdge, width: 0.4 }));
+  fillRings(context, woodland.rings, COLORS.woodland);
+  fillRings(context, denseWoodland.rings, COLORS.denseWoodland);
+  woodland.rings.forEach(ring => strokeLine(context, ring, { color: COLORS.woodlandEdge, width: 0.4 }));
 }
 
 function drawTreeSymbols(context, sheet, terrain) {
@@ -54,8 +54,8 @@ function drawTreeSymbols(context, sheet, terrain) {
     const [x, y] = [random() * SHEET_WIDTH, random() * SHEET_HEIGHT];
 
     if (terrain.getTreeCover(...sheet.toMetres([x, y])) > DENSE_TREE_COVER / 2) {
-      fillRings(context, [getTier(x, y, 1.9)], COLOURS.tree);
-      fillRings(context, [getTier(x, y - 1.6, 1.4)], COLOURS.tree);
+      fillRings(context, [getTier(x, y, 1.9)], COLORS.tree);
+      fillRings(context, [getTier(x, y - 1.6, 1.4)], COLORS.tree);
       context.fillRect(x - 0.25, y, 0.5, 1);
     }
   }
@@ -64,11 +64,11 @@ function drawTreeSymbols(context, sheet, terrain) {
 function drawContours(context, sheet, terrain) {
   const isolines = getIsolines(sheet, terrain.getElevation, CONTOUR_COUNT);
   const indexInterval = CONTOURS_PER_INDEX_CONTOUR * (isolines[1].value - isolines[0].value);
-  const labelStyle = { size: 4.5, colour: COLOURS.contourLabel, haloColour: COLOURS.woodland };
+  const labelStyle = { size: 4.5, color: COLORS.contourLabel, haloColor: COLORS.woodland };
 
   for (const { value, rings } of isolines) {
     const isIndexContour = value % indexInterval === 0;
-    rings.forEach(ring => strokeLine(context, ring, { colour: COLOURS.contour, width: isIndexContour ? 0.85 : 0.4 }));
+    rings.forEach(ring => strokeLine(context, ring, { color: COLORS.contour, width: isIndexContour ? 0.85 : 0.4 }));
 
     if (isIndexContour) {
       const labelPoints = rings.flat().filter((_, index) => index % POINTS_PER_CONTOUR_LABEL === 0);
@@ -83,7 +83,7 @@ function drawStreams(context, sheet, terrain) {
       const y = sheet.south + fraction * (sheet.north - sheet.south);
       return sheet.toUnits([getStreamX(y), y]);
     });
-    strokeLine(context, points, { colour: COLOURS.stream, width: 1.7 });
+    strokeLine(context, points, { color: COLORS.stream, width: 1.7 });
   }
 }
 
@@ -95,15 +95,15 @@ function drawRoads(context, sheet, terrain) {
     });
 
   for (const getTrackY of terrain.tracks) {
-    strokeLine(context, getPoints(getTrackY), { colour: COLOURS.track, width: 0.8, dash: [3.5, 3] });
+    strokeLine(context, getPoints(getTrackY), { color: COLORS.track, width: 0.8, dash: [3.5, 3] });
   }
 
-  strokeLine(context, getPoints(terrain.getRoadY), { colour: COLOURS.roadEdge, width: 7 });
-  strokeLine(context, getPoints(terrain.getRoadY), { colour: COLOURS.paper, width: 5.2 });
+  strokeLine(context, getPoints(terrain.getRoadY), { color: COLORS.roadEdge, width: 7 });
+  strokeLine(context, getPoints(terrain.getRoadY), { color: COLORS.paper, width: 5.2 });
 }
 
 export function drawLandscape(context, sheet, terrain) {
-  context.fillStyle = COLOURS.openGround;
+  context.fillStyle = COLORS.openGround;
   context.fillRect(0, 0, SHEET_WIDTH, SHEET_HEIGHT);
 
   drawWoodland(context, sheet, terrain);

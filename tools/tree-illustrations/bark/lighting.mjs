@@ -1,5 +1,7 @@
+import clamp from 'lodash/clamp.js';
+
 import { blurGrid } from '../common/blur.mjs';
-import { clamp, smoothstep } from '../common/geometry.mjs';
+import { smoothstep } from '../common/geometry.mjs';
 import { scaleRgb, writePixel } from '../common/rgb.mjs';
 import { SURFACE_SIZE_PX } from './surface.mjs';
 

@@ -1,4 +1,7 @@
-import { clamp, getDistance } from '../common/geometry.mjs';
+import clamp from 'lodash/clamp.js';
+import maxBy from 'lodash/maxBy.js';
+
+import { getDistance } from '../common/geometry.mjs';
 import { createFractalNoise } from '../common/noise.mjs';
 import { createRgbRamp, mixRgb, scaleRgb } from '../common/rgb.mjs';
 
@@ -66,9 +69,8 @@ export function scatterPoints(count, random) {
 
   while (points.length < count) {
     const candidates = Array.from({ length: CANDIDATE_COUNT }, () => ({ x: pickCoordinate(), y: pickCoordinate() }));
-    const clearances = candidates.map(getClearance);
 
-    points.push(candidates[clearances.indexOf(Math.max(...clearances))]);
+    points.push(maxBy(candidates, getClearance));
   }
 
   return points;

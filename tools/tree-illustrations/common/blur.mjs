@@ -1,4 +1,4 @@
-import { clamp } from './geometry.mjs';
+import clamp from 'lodash/clamp.js';
 
 // Writing the result transposed lets a second call blur the columns.
 function blurRowsAndTranspose(values, size, radius) {

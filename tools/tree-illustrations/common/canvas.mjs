@@ -8,7 +8,7 @@ export const FRAME_SIZE = 1000;
 const FRAME_MARGIN = 40;
 const SCRATCH_SIZE_PX = 2400;
 
-export function tracePolyline(context, points) {
+function tracePolyline(context, points) {
   context.beginPath();
   points.forEach(point => context.lineTo(point.x, point.y));
 }

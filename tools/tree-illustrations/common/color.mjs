@@ -1,4 +1,6 @@
-import { clamp, lerp } from './geometry.mjs';
+import clamp from 'lodash/clamp.js';
+
+import { lerp } from './geometry.mjs';
 
 // Colours are '#RRGGBB'. Highlights are warm and shadows cool, as in daylight.
 const HIGHLIGHT_COLOR = '#FFFDE8';

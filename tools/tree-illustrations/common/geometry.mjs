@@ -1,13 +1,11 @@
+import clamp from 'lodash/clamp.js';
+
 // Points are { x, y } with y increasing downwards. A heading is in degrees, clockwise from straight up.
 
 export const ORIGIN = { x: 0, y: 0 };
 
 export function toRadians(degrees) {
   return (degrees * Math.PI) / 180;
-}
-
-export function clamp(value, min, max) {
-  return Math.min(max, Math.max(min, value));
 }
 
 export function lerp(start, end, fraction) {

@@ -1,6 +1,8 @@
 // Per-pixel shading works on { red, green, blue }, because parsing '#RRGGBB' for each pixel is too slow.
+import clamp from 'lodash/clamp.js';
+
 import { parseColor } from './color.mjs';
-import { clamp, lerp } from './geometry.mjs';
+import { lerp } from './geometry.mjs';
 
 export function mixRgb(start, end, fraction) {
   return {

@@ -1,6 +1,7 @@
 import { curveCatmullRom, curveCatmullRomClosed, line } from 'd3-shape';
+import clamp from 'lodash/clamp.js';
 
-import { clamp, getDistance, getFractions, getHeading, lerpPoint } from './geometry.mjs';
+import { getDistance, getFractions, getHeading, lerpPoint } from './geometry.mjs';
 
 function getBezierPoint(controlPoints, fraction) {
   if (controlPoints.length === 1) {

@@ -8,9 +8,9 @@ const SHOOT_HEADING = 11;
  * Returns a gently curved line that leaves start at heading and turns clockwise by curve degrees.
  */
 export function buildAxis(start, { heading, length, curve }) {
-  const knee = movePoint(start, heading, length / 2);
+  const controlPoint = movePoint(start, heading, length / 2);
 
-  return sampleBezier([start, knee, movePoint(knee, heading + curve, length / 2)], 40);
+  return sampleBezier([start, controlPoint, movePoint(controlPoint, heading + curve, length / 2)], 40);
 }
 
 /**

@@ -4,10 +4,10 @@ import { getHeading, lerp } from '../common/geometry.mjs';
 
 // Outline, shade, body and highlight. Each is narrower than the last and shifted further towards the light.
 const STEM_LAYERS = [
-  { widthRatio: 1.12, shiftRatio: 0, tint: color => darkenColor(color, 0.5) },
-  { widthRatio: 0.88, shiftRatio: 0.02, tint: color => darkenColor(color, 0.16) },
-  { widthRatio: 0.6, shiftRatio: 0.1, tint: color => color },
-  { widthRatio: 0.22, shiftRatio: 0.17, tint: color => lightenColor(color, 0.26) }
+  { widthRatio: 1.12, shiftRatio: 0, tintColor: color => darkenColor(color, 0.5) },
+  { widthRatio: 0.88, shiftRatio: 0.02, tintColor: color => darkenColor(color, 0.16) },
+  { widthRatio: 0.6, shiftRatio: 0.1, tintColor: color => color },
+  { widthRatio: 0.22, shiftRatio: 0.17, tintColor: color => lightenColor(color, 0.26) }
 ];
 
 /**
@@ -25,7 +25,7 @@ export function drawStem(context, points, { color, endColor = color, startWidth,
   };
   fillEllipse(context, cap, darkenColor(color, 0.4));
 
-  for (const { widthRatio, shiftRatio, tint } of STEM_LAYERS) {
+  for (const { widthRatio, shiftRatio, tintColor } of STEM_LAYERS) {
     const gradient = context.createLinearGradient(start.x, start.y, end.x, end.y);
     const shiftedPoints = points.map((point, index) => {
       const shift = shiftRatio * lerp(startWidth, endWidth, index / points.length);
@@ -34,7 +34,7 @@ export function drawStem(context, points, { color, endColor = color, startWidth,
     });
 
     strokeTapered(context, shiftedPoints, {
-      color: addColorStops(gradient, [color, color, color, endColor].map(tint)),
+      color: addColorStops(gradient, [color, color, color, endColor].map(tintColor)),
       startWidth: startWidth * widthRatio,
       endWidth: endWidth * widthRatio
     });

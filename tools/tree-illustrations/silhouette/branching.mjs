@@ -1,13 +1,6 @@
 import { sampleBezier } from '../common/spline.mjs';
-import {
-  addScaled,
-  getCentroid,
-  getDirection,
-  getDotProduct,
-  getRandomDirection,
-  getSeparation,
-  UP
-} from './vector.mjs';
+import { addScaled, getCentroid, getDotProduct, getSeparation } from '../common/vector.mjs';
+import { getDirection, getRandomDirection, UP } from './directions.mjs';
 
 const SPLIT_AXIS_CANDIDATE_COUNT = 5;
 

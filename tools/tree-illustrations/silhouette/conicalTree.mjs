@@ -1,6 +1,7 @@
 import { getFractions, getHeading, lerp, smoothstep, toRadians } from '../common/geometry.mjs';
+import { addScaled } from '../common/vector.mjs';
 import { getCrownRadius, TREE_HEIGHT } from './crown.mjs';
-import { addScaled, getDirection, getHorizontalDirection, UP } from './vector.mjs';
+import { getDirection, getHorizontalDirection, UP } from './directions.mjs';
 
 const BRANCHLET_SPACING = 6.5;
 const LEAF_SPACING = 2.6;

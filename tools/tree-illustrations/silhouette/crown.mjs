@@ -1,5 +1,8 @@
-import { clamp, lerp } from '../common/geometry.mjs';
-import { addScaled, getHorizontalDirection, getSeparation } from './vector.mjs';
+import clamp from 'lodash/clamp.js';
+
+import { lerp } from '../common/geometry.mjs';
+import { addScaled, getSeparation } from '../common/vector.mjs';
+import { getHorizontalDirection } from './directions.mjs';
 
 // Every tree is drawn this tall, so a species' lengths are in thousandths of its height.
 export const TREE_HEIGHT = 1000;
@@ -23,7 +26,7 @@ export function getCrownRadius({ width, base, widestAt, topFullness = 2, bottomF
 /**
  * Returns the centres of the clumps of twigs, spaced through the outer part of the crown.
  */
-export function placeClumps({ crown, clumps, trunk }, random) {
+export function positionClumps({ crown, clumps, trunk }, random) {
   const { irregularity = 0.12 } = crown;
   const { radius, spacing = 1.4 } = clumps;
   const noise = random.createNoise();

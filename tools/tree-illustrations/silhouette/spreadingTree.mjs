@@ -1,8 +1,11 @@
-import { clamp, getFractions, lerp, toRadians } from '../common/geometry.mjs';
+import clamp from 'lodash/clamp.js';
+
+import { getFractions, lerp, toRadians } from '../common/geometry.mjs';
+import { addScaled, getCentroid } from '../common/vector.mjs';
 import { growBranches } from './branching.mjs';
-import { placeClumps } from './crown.mjs';
+import { positionClumps } from './crown.mjs';
+import { getDirection, getRandomDirection, UP } from './directions.mjs';
 import { buildTwigFoliage } from './twigFoliage.mjs';
-import { addScaled, getCentroid, getDirection, getRandomDirection, UP } from './vector.mjs';
 
 const TIER_HEIGHT = 85;
 const TAPER_HEIGHT = 70;
@@ -90,7 +93,7 @@ function buildTrunk(topHeight, getSection, branches) {
 export function buildSpreadingTree(tree, random) {
   const { width, lean = 0, stoolRatio = 0 } = tree.trunk;
   const habit = { ...DEFAULT_BRANCHES, ...tree.branches };
-  const limbs = groupIntoLimbs(placeClumps(tree, random), tree, habit.angle, random);
+  const limbs = groupIntoLimbs(positionClumps(tree, random), tree, habit.angle, random);
   const topHeight = limbs.at(-1).height;
   const countTipsAbove = height =>
     limbs.reduce((count, limb) => count + limb.tips.length * clamp((limb.height - height) / TAPER_HEIGHT + 1, 0, 1), 0);

@@ -1,4 +1,4 @@
-import { getDotProduct } from './vector.mjs';
+import { getDotProduct } from '../common/vector.mjs';
 
 // An orthonormal basis: the direction of the sun, at the top left behind the viewer, and two axes across its rays.
 const TO_SUN = { x: -0.42, y: -0.7, z: 0.578 };

@@ -1,4 +1,5 @@
-import { addScaled, getDirection, getRandomDirection, UP } from './vector.mjs';
+import { addScaled } from '../common/vector.mjs';
+import { getDirection, getRandomDirection, UP } from './directions.mjs';
 
 const DEFAULT_FOLIAGE = {
   density: 16,

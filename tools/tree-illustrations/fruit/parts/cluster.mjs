@@ -1,20 +1,21 @@
 import { getBounds, lerp } from '../../common/geometry.mjs';
-import { aimNode, moveNode, transformNode } from '../renderer/node.mjs';
-import { addParts } from '../renderer/scene.mjs';
 import {
   addScaled,
+  getCentroid,
   getSeparation,
   lerpVector,
   normalizeVector,
   subtractVectors,
   ZERO_VECTOR
-} from '../renderer/vector.mjs';
+} from '../../common/vector.mjs';
+import { aimNode, moveNode, transformNode } from '../renderer/node.mjs';
+import { addParts } from '../renderer/scene.mjs';
 import { addTube } from './stem.mjs';
 
 const PLACEMENT_ATTEMPT_COUNT = 4000;
 
 // Fruits lie on the front of a dome and never intersect, so a crowded cluster holds fewer than count.
-function placeFruits({ count, distance, width, height, depth, arch, variants }, random) {
+function positionFruits({ count, distance, width, height, depth, arch, variants }, random) {
   const centres = [];
 
   for (let attempt = 0; attempt < PLACEMENT_ATTEMPT_COUNT && centres.length < count; attempt += 1) {
@@ -51,7 +52,7 @@ function splitFruits(fruits) {
 
 function addBranch(node, cluster, { start, direction, fruits }) {
   const { stalkWidth, forkAt, material } = cluster;
-  const centroid = fruits.reduce((sum, fruit) => addScaled(sum, fruit.base, 1 / fruits.length), ZERO_VECTOR);
+  const centroid = getCentroid(fruits.map(fruit => fruit.base));
   const end =
     fruits.length === 1 ? centroid : lerpVector(start, { ...centroid, z: centroid.z - cluster.depth / 2 }, forkAt);
   const control = lerpVector(addScaled(start, direction, getSeparation(start, end) / 2), end, 0.25);
@@ -76,7 +77,7 @@ function addBranch(node, cluster, { start, direction, fruits }) {
 function buildCluster(parentNode, cluster) {
   const node = transformNode(parentNode, cluster);
 
-  for (const fruits of splitFruits(placeFruits(cluster, node.random))) {
+  for (const fruits of splitFruits(positionFruits(cluster, node.random))) {
     addBranch(node, cluster, { start: ZERO_VECTOR, direction: { x: 0, y: 1, z: 0 }, fruits });
   }
 }

@@ -1,7 +1,7 @@
 import { getFractions, lerp } from '../../common/geometry.mjs';
+import { addScaled, getCrossProduct, getMagnitude, normalizeVector, subtractVectors } from '../../common/vector.mjs';
 import { aimNode, moveNode, transformNode } from '../renderer/node.mjs';
 import { addParts } from '../renderer/scene.mjs';
-import { addScaled, getCrossProduct, getMagnitude, normalizeVector, subtractVectors } from '../renderer/vector.mjs';
 
 // Plants set each scale this fraction of a turn from the last, which makes the crossing spirals of a cone.
 const GOLDEN_TURN = (3 - Math.sqrt(5)) / 2;

@@ -1,6 +1,9 @@
 // A profile is the right half of a part's outline, from base to tip, in the notation of the leaf margins: 'x,y x,y'.
 // x is in hundredths of the part's width, so 50 is its widest, and y is in hundredths of its length.
-import { clamp, getFractions, lerpPoint } from '../../common/geometry.mjs';
+import clamp from 'lodash/clamp.js';
+import memoize from 'lodash/memoize.js';
+
+import { getFractions, lerpPoint } from '../../common/geometry.mjs';
 import { getPointAlong, sampleSpline } from '../../common/spline.mjs';
 
 export const PROFILES = {
@@ -21,7 +24,6 @@ export const PROFILES = {
 
 const SAMPLE_COUNT = 240;
 const SMOOTHING_PASS_COUNT = 60;
-const samplesByProfile = new Map();
 
 // A spline's curvature jumps at each control point, which would show as a band in the highlight of a glossy fruit.
 function smoothSamples(samples) {
@@ -46,15 +48,13 @@ function sampleProfile(profile) {
   return samples;
 }
 
+const getProfileSamples = memoize(sampleProfile);
+
 /**
  * Returns the point at a fraction of the profile's length, as fractions of the part's width and length.
  */
 export function getProfilePoint(profile, along) {
-  if (!samplesByProfile.has(profile)) {
-    samplesByProfile.set(profile, sampleProfile(profile));
-  }
-
-  const samples = samplesByProfile.get(profile);
+  const samples = getProfileSamples(profile);
   const position = clamp(along, 0, 1) * (SAMPLE_COUNT - 1);
 
   return lerpPoint(samples[Math.floor(position)], samples[Math.ceil(position)], position % 1);

@@ -1,5 +1,5 @@
 import { smoothstep } from '../../common/geometry.mjs';
-import { addScaled, normalizeVector } from '../renderer/vector.mjs';
+import { addScaled, normalizeVector } from '../../common/vector.mjs';
 import { getSpiralSites } from './covering.mjs';
 
 /**

@@ -1,7 +1,7 @@
 import { getFractions, lerp, toRadians } from '../../common/geometry.mjs';
+import { addScaled, getSeparation, lerpVector, subtractVectors, ZERO_VECTOR } from '../../common/vector.mjs';
 import { aimNode, getAxes, moveNode, rotateNode, scaleNode } from '../renderer/node.mjs';
 import { addParts, addSurface } from '../renderer/scene.mjs';
-import { addScaled, getSeparation, lerpVector, subtractVectors, ZERO_VECTOR } from '../renderer/vector.mjs';
 import { addRepeatedPart } from './covering.mjs';
 
 const SPIRAL_TURN_DEGREES = 137.5;

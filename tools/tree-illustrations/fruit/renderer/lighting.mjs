@@ -1,8 +1,8 @@
 import { parseColor } from '../../common/color.mjs';
 import { smoothstep } from '../../common/geometry.mjs';
 import { mixRgb, scaleRgb } from '../../common/rgb.mjs';
+import { getDotProduct, normalizeVector } from '../../common/vector.mjs';
 import { getShadow, isOnOutline } from './shadows.mjs';
-import { getDotProduct, normalizeVector } from './vector.mjs';
 
 const LIGHT_DIRECTION = normalizeVector({ x: -0.55, y: 0.6, z: 0.62 });
 const HIGHLIGHT_NORMAL = normalizeVector({ ...LIGHT_DIRECTION, z: LIGHT_DIRECTION.z + 1 });

@@ -1,5 +1,7 @@
 // A material is { colors, patterns, gloss, sheen, outline }. colors run from the base of a part to its tip, and each
 // pattern, { type, color, opacity, ... }, is painted over them. The other three values, 0 to 1, affect only lighting.
+import memoize from 'lodash/memoize.js';
+
 import { parseColor } from '../../common/color.mjs';
 import { smoothstep } from '../../common/geometry.mjs';
 import { createFractalNoise } from '../../common/noise.mjs';
@@ -71,13 +73,7 @@ export function createMaterialSampler(random) {
     getSimplex: random.createNoise(),
     getFractal: createFractalNoise(random, { width: 1, octaveCount: 4, persistence: 0.6 })
   };
-  const samplers = new Map();
+  const getSampler = memoize(material => compileMaterial(material, noise));
 
-  return fragment => {
-    if (!samplers.has(fragment.material)) {
-      samplers.set(fragment.material, compileMaterial(fragment.material, noise));
-    }
-
-    return samplers.get(fragment.material)(fragment);
-  };
+  return fragment => getSampler(fragment.material)(fragment);
 }

@@ -1,7 +1,13 @@
 // A surface is { node, material, getPoint(across, along) }, where both parameters run from 0 to 1.
 import { getFractions, lerp } from '../../common/geometry.mjs';
+import {
+  getCrossProduct,
+  getMagnitude,
+  getSeparation,
+  normalizeVector,
+  subtractVectors
+} from '../../common/vector.mjs';
 import { toSceneDirection, toScenePoint } from './node.mjs';
-import { getCrossProduct, getMagnitude, getSeparation, normalizeVector, subtractVectors } from './vector.mjs';
 
 const CELL_SIZE = 2.6;
 const MIN_SAMPLE_COUNT = 11;

@@ -1,6 +1,7 @@
-// A node is a local coordinate system in a scene. A part grows along its node's yAxis and faces its zAxis.
+// A node is a local coordinate system in a scene whose y axis points up.
+// A part grows along its node's yAxis and faces its zAxis.
 import { toRadians } from '../../common/geometry.mjs';
-import { addScaled, getCrossProduct, normalizeVector, scaleVector, ZERO_VECTOR } from './vector.mjs';
+import { addScaled, getCrossProduct, normalizeVector, scaleVector, ZERO_VECTOR } from '../../common/vector.mjs';
 
 export function createRootNode(random) {
   return {

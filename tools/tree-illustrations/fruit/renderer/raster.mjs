@@ -1,4 +1,4 @@
-import { addScaled, normalizeVector, scaleVector } from './vector.mjs';
+import { addScaled, normalizeVector, scaleVector } from '../../common/vector.mjs';
 
 // About twice the output size, so that scaling down smooths the edges.
 export const RASTER_SIZE_PX = 1700;

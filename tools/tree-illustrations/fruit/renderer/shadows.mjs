@@ -1,5 +1,7 @@
 // Shadows and outlines come from the depth buffer alone, so only what is visible casts a shadow.
-import { clamp, smoothstep } from '../../common/geometry.mjs';
+import clamp from 'lodash/clamp.js';
+
+import { smoothstep } from '../../common/geometry.mjs';
 import { RASTER_SIZE_PX } from './raster.mjs';
 
 const SAMPLE_COUNT = 28;

@@ -7,8 +7,8 @@ const LEAF_HEADING = 22;
 const PINNATE_FOOT = { x: -200, y: 500 };
 
 export function drawPinnateLeaf(context, { leaflet, rachis, pairLengths, terminalLength, spread }, random) {
-  const bowPoint = movePoint(PINNATE_FOOT, LEAF_HEADING - 7, rachis.length / 2);
-  const points = sampleBezier([PINNATE_FOOT, bowPoint, movePoint(PINNATE_FOOT, LEAF_HEADING, rachis.length)]);
+  const controlPoint = movePoint(PINNATE_FOOT, LEAF_HEADING - 7, rachis.length / 2);
+  const points = sampleBezier([PINNATE_FOOT, controlPoint, movePoint(PINNATE_FOOT, LEAF_HEADING, rachis.length)]);
 
   const drawLeaflet = (node, { turn, length }) => {
     const heading = node.heading + turn;

@@ -30,11 +30,15 @@ function drawGlands(context, stalkPoints, { color, radius }) {
 export function drawStalkedLeaf(context, leaf, placement, random) {
   const { length, color, width = 2.1, isHairy, glandColor } = leaf.stalk;
   const scale = placement.length / BLADE_LENGTH;
-  const knee = movePoint(placement, placement.heading + (placement.isUnderside ? 12 : -12), (length * scale) / 2);
-  const bladePlacement = { ...placement, ...movePoint(knee, placement.heading, (length * scale) / 2) };
+  const controlPoint = movePoint(
+    placement,
+    placement.heading + (placement.isUnderside ? 12 : -12),
+    (length * scale) / 2
+  );
+  const bladePlacement = { ...placement, ...movePoint(controlPoint, placement.heading, (length * scale) / 2) };
 
   const { base, veinColor } = drawBlade(context, leaf, bladePlacement, random);
-  const points = sampleBezier([placement, knee, movePoint(base, placement.heading, scale)], 80);
+  const points = sampleBezier([placement, controlPoint, movePoint(base, placement.heading, scale)], 80);
 
   if (isHairy) {
     drawFringe(context, [...points, ...points.toReversed()], { count: length * 12, length: scale * 2.5 }, random);

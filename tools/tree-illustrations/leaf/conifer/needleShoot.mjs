@@ -39,12 +39,7 @@ function buildBundles(axis, { needle, arrangement, nodeSpacing, spread, scatter 
 /**
  * Draws the needles that share one foot: a pine's sheath, a larch's spur or a spruce's peg.
  */
-export function drawBundle(
-  context,
-  { needle, foot, bundle: { count, fan } = { count: 1, fan: 0 } },
-  placement,
-  random
-) {
+function drawBundle(context, { needle, foot, bundle: { count, fan } = { count: 1, fan: 0 } }, placement, random) {
   const { heading, length, depth = 1, showsBands } = placement;
   const root = movePoint(placement, heading, (foot?.length ?? 0) * 0.85);
   const isTuft = count > 2;
@@ -71,10 +66,10 @@ export function drawBundle(
 function drawNeedledTwig(context, axis, shoot, random) {
   const { twig, bud, bandsBelowDepth = -0.45 } = shoot;
   const bundles = buildBundles(axis, shoot, random).sort((first, second) => first.depth - second.depth);
-  const drawPlacedBundle = bundle =>
+  const drawTwigBundle = bundle =>
     drawBundle(context, shoot, { ...bundle, showsBands: bundle.depth < bandsBelowDepth }, random);
 
-  bundles.filter(bundle => bundle.depth < 0.3).forEach(drawPlacedBundle);
+  bundles.filter(bundle => bundle.depth < 0.3).forEach(drawTwigBundle);
   drawStem(context, axis, { color: twig.color, startWidth: twig.width, endWidth: twig.width * 0.65 });
 
   if (bud) {
@@ -85,7 +80,7 @@ function drawNeedledTwig(context, axis, shoot, random) {
     );
   }
 
-  bundles.filter(bundle => bundle.depth >= 0.3).forEach(drawPlacedBundle);
+  bundles.filter(bundle => bundle.depth >= 0.3).forEach(drawTwigBundle);
 }
 
 export function drawNeedleShoot(context, shoot, random) {

@@ -1,4 +1,4 @@
-// Vectors are { x, y, z }: x to the right, y upwards and z towards the viewer.
+// Vectors are { x, y, z }, with x to the right and z towards the viewer.
 
 export const ZERO_VECTOR = { x: 0, y: 0, z: 0 };
 
@@ -40,4 +40,8 @@ export function getSeparation(start, end) {
 
 export function normalizeVector(vector) {
   return scaleVector(vector, 1 / (getMagnitude(vector) || 1));
+}
+
+export function getCentroid(points) {
+  return points.reduce((centroid, point) => addScaled(centroid, point, 1 / points.length), ZERO_VECTOR);
 }
