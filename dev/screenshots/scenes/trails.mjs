@@ -86,7 +86,6 @@ const SCENES = [
     prepare: page => page.route('**/media/*', route => route.abort()),
     run: app => openLoop(app).then(app.goOffline)
   },
-  { name: 'trail-map-loading', prepare: page => page.route('**/media/*', () => {}), run: openLoop },
   { name: 'trail-zoomed', run: pressAfter(joinLoop, 'Centre on my position') },
   { name: 'trail-full-screen', run: pressAfter(joinLoop, 'Full-screen map') },
   { name: 'where-am-i', run: pressAfter(joinLoop, 'Where am I?') },

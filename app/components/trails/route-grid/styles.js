@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-export default theme =>
+export default () =>
   StyleSheet.create({
-    grid: { backgroundColor: theme.colors.primaryContainer, position: 'absolute' },
+    grid: { position: 'absolute' },
     drawing: { position: 'absolute', transformOrigin: 'top left' }
   });

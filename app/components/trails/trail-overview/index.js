@@ -86,8 +86,8 @@ export default function TrailOverview({ forest, trail, banner, onOpenMap, onOpen
       {banner}
       <NoticeList notices={getTrailNotices(forest.notices, trail.id)} now={now} />
       <TrailFacts trail={trail} />
-      {route && <ElevationProfile route={route} />}
       <ReturnTime forest={forest} trail={trail} />
+      {route && <ElevationProfile route={route} />}
       {hasMap(trail) && <TrailMapButton forest={forest} trail={trail} isPrimary={false} />}
       <TrailDescription trail={trail} />
       {route && <WalkTracker route={route} />}
