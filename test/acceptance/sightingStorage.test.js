@@ -5,6 +5,11 @@ import { logSighting, openTreesSection } from '../treeSteps';
 
 const STORAGE_KEY = 'persist:sightings';
 
+// The store logs each storage failure.
+beforeEach(() => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+});
+
 /** Stores a yew, then restarts with `beforeRead` ahead of each read of the sightings, and logs a holly. */
 async function logSightingDuringRead(beforeRead) {
   const app = await renderApp();
