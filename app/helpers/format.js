@@ -40,7 +40,7 @@ export function formatTime(instant) {
 export function formatDate(instant, now) {
   const isCurrentYear = formatUkInstant(instant, 'yyyy') === formatUkInstant(now, 'yyyy');
 
-  return formatUkInstant(instant, isCurrentYear ? 'd MMM' : 'd MMM yyyy');
+  return formatUkInstant(instant, isCurrentYear ? 'd\u00a0MMM' : 'd\u00a0MMM yyyy');
 }
 
 /** Returns "Sat 9 Jan". */

@@ -29,5 +29,5 @@ it('formats a summer time in British Summer Time', () => {
 });
 
 it('adds the year to a date in another year', () => {
-  expect(formatDate('2026-12-30T12:00Z', '2027-01-12T12:00Z')).toBe('30 Dec 2026');
+  expect(formatDate('2026-12-30T12:00Z', '2027-01-12T12:00Z')).toBe('30\u00a0Dec 2026');
 });
