@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 
 import { formatTime, formatWeekdayAndDate } from 'helpers/format';
-import { countCalendarDays, formatUkInstant, getUkDate } from 'helpers/ukTime';
+import { countCalendarDays, formatUkInstant, getUkDate, isUkMidnight } from 'helpers/ukTime';
 
 const RELATIVE_DATE_KEYS = ['events.today', 'events.tomorrow'];
 
@@ -18,9 +18,18 @@ export function formatEventDate(date, now) {
   return formatUkInstant(date, isCurrentYear ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy');
 }
 
-/** Returns "10:00–12:00", with both dates when the event ends on another UK date. */
+/** Returns "10:00–12:00" or "All day", with dates when the event lasts into another UK date. */
 export function formatEventTimes({ startsAt, endsAt }) {
-  if (getUkDate(startsAt) === getUkDate(endsAt)) {
+  // `endsAt` is exclusive, so an event that ends at midnight ends on the previous date.
+  const lastInstant = Math.max(Date.parse(endsAt) - 1, Date.parse(startsAt));
+  const isWithinOneDate = getUkDate(startsAt) === getUkDate(lastInstant);
+
+  if (isUkMidnight(startsAt) && isUkMidnight(endsAt)) {
+    return i18next.t(isWithinOneDate ? 'events.allDay' : 'events.allDayUntil', {
+      date: formatWeekdayAndDate(lastInstant)
+    });
+  }
+  if (isWithinOneDate) {
     return i18next.t('events.timeRange', { start: formatTime(startsAt), end: formatTime(endsAt) });
   }
 

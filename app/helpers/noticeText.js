@@ -1,10 +1,7 @@
 import i18next from 'i18next';
 
 import { formatDate, formatTime } from 'helpers/format';
-
-function isUkMidnight(instant) {
-  return formatTime(instant) === '00:00';
-}
+import { isUkMidnight } from 'helpers/ukTime';
 
 function formatDateAndTime(instant, now) {
   return `${formatDate(instant, now)} ${formatTime(instant)}`;

@@ -27,6 +27,10 @@ export const getUkInstant = memoize(
   (date, time) => `${date}T${time}`
 );
 
+export function isUkMidnight(instant) {
+  return formatUkInstant(instant, 'HH:mm') === '00:00';
+}
+
 export function addCalendarDays(date, dayCount) {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
