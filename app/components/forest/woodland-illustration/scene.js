@@ -96,7 +96,8 @@ export function createWoodlandScene(seedText) {
 
   return {
     palette: PALETTES[seed % PALETTES.length],
-    sun: { cx: getRandom(120, 280), cy: getRandom(70, 105), r: getRandom(22, 30) },
+    // At a width of 320 pt, this keeps the sun between a card's badge and the buttons of a hero.
+    sun: { cx: getRandom(212, 230), cy: getRandom(70, 105), r: getRandom(20, 26) },
     ridgePaths: RIDGES.map(ridge => getRidgePath(ridge, coniferRatio, getRandom))
   };
 }
