@@ -38,6 +38,10 @@ export async function pressButton(name) {
   await pressElement(await getScreen().findByRole('button', { name }));
 }
 
+export function pressFilter(name) {
+  return pressElement(getScreen().getByRole('checkbox', { name }));
+}
+
 /** Presses the tab whose first screen is `screenName`. */
 export async function selectTab(screenName) {
   await pressElement(getScreen().getByTestId(getTabId(screenName)));

@@ -19,7 +19,7 @@ function findForestIdsNear(origin, forests) {
 
 /**
  * Returns upcoming `events` from the API a page at a time, or the saved ones until a page has loaded. Each filter may
- * be null. `savedAt` is the time of the oldest copy among `events`.
+ * be null. Each event has a `savedAt`, and the list's is the oldest of them.
  */
 export function useEvents({ dateRange, forestId, category, origin }, now) {
   const { api } = useServices();
@@ -34,14 +34,15 @@ export function useEvents({ dateRange, forestId, category, origin }, now) {
 
   function getLoadedEvents() {
     if (query.data) {
+      const savedAt = new Date(query.dataUpdatedAt).toISOString();
+
       // An import between two page requests can move an event across the page boundary.
-      return { events: getUpcomingEvents(uniqBy(query.data.pages.flat(), 'id'), now), savedAt: query.dataUpdatedAt };
+      return getUpcomingEvents(uniqBy(query.data.pages.flat(), 'id'), now).map(event => ({ ...event, savedAt }));
     }
 
     const forestIds = origin && findForestIdsNear(origin, forests);
-    const events = savedEvents.filter(event => matchesEventFilters(event, { ...parameters, forestIds }));
 
-    return { events, savedAt: min(events.map(event => event.savedAt)) };
+    return savedEvents.filter(event => matchesEventFilters(event, { ...parameters, forestIds }));
   }
 
   // FlashList reports its end again after each render, so loading on it after a failure would retry without a pause.
@@ -51,8 +52,11 @@ export function useEvents({ dateRange, forestId, category, origin }, now) {
     }
   }
 
+  const events = getLoadedEvents();
+
   return {
-    ...getLoadedEvents(),
+    events,
+    savedAt: min(events.map(event => event.savedAt)),
     isOffline,
     isLoading: !query.data && !isOffline,
     isFetching: query.isFetching,

@@ -7,7 +7,16 @@ import { createFakeCalendar } from '../../dev/platform/calendar';
 import { renderWithDownload } from '../downloads/steps';
 import { buildEvent, buildForest, buildForestAt } from '../factories';
 import { createProblemResponse } from '../fakeApi';
-import { advanceTime, flushUpdates, getScreen, pressButton, pressElement, renderApp, selectTab } from '../renderApp';
+import {
+  advanceTime,
+  flushUpdates,
+  getScreen,
+  pressButton,
+  pressElement,
+  pressFilter,
+  renderApp,
+  selectTab
+} from '../renderApp';
 
 async function renderEvents(options) {
   const app = await renderApp({ forests: [buildForest()], events: [buildEvent()], ...options });
@@ -24,10 +33,6 @@ async function renderEventDetail(eventFields, calendarOptions) {
   await pressButton(/Den building/);
 
   return app;
-}
-
-function pressFilter(name) {
-  return pressElement(getScreen().getByRole('checkbox', { name }));
 }
 
 function getLastQuery(api) {
@@ -185,6 +190,14 @@ describe('offline', () => {
     expect(getScreen().getByText('Den building')).toBeOnTheScreen();
   });
 
+  it('shows the banner on Event detail', async () => {
+    await restartOffline(await renderEvents());
+
+    await pressButton(/Den building/);
+
+    expect(getScreen().getByText('Offline — showing saved information from 12 Jan')).toBeOnTheScreen();
+  });
+
   it('applies "Near me" to saved events', async () => {
     const forests = [buildForestAt('Bedgebury', { lat: 51.07, lng: 0.45 })];
     await restartOffline(await renderEvents({ forests, events: [buildEvent({ forestId: 'bedgebury' })] }));
@@ -260,6 +273,17 @@ describe('Add to calendar', () => {
       'Add a calendar or an account in your calendar app, then try again.'
     );
   });
+});
+
+it('shows a cancellation that is published while Event detail is in the background', async () => {
+  const app = await renderEventDetail();
+  await app.setAppState('background');
+  app.api.content.forests = [buildForest({ events: [buildEvent({ cancelled: true })] })];
+  await advanceTime(120_000);
+
+  await app.setAppState('active');
+
+  expect(getScreen().getByText('This event is not going ahead.')).toBeOnTheScreen();
 });
 
 it('opens the booking page outside the app', async () => {

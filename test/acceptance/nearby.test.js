@@ -5,15 +5,11 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from 'config/constants';
 import { createFakeLocation } from '../../dev/platform/location';
 import { openFavourites } from '../downloads/steps';
 import { buildDailyHours, buildForest, buildForestAt, buildNotice } from '../factories';
-import { advanceTime, getScreen, pressButton, pressElement, renderApp } from '../renderApp';
+import { advanceTime, getScreen, pressButton, pressFilter, renderApp } from '../renderApp';
 
 const ORIGIN = { lat: 52, lng: -1 };
 const NEAR_POINT = { lat: 52.1, lng: -1 };
 const FAR_POINT = { lat: 52.2, lng: -1 };
-
-function pressFilter(name) {
-  return pressElement(getScreen().getByRole('checkbox', { name }));
-}
 
 describe('with a position', () => {
   it('lists a forest first at 0.0 km from its car park', async () => {
