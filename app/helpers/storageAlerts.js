@@ -1,17 +1,22 @@
 import i18next from 'i18next';
 
+import { MINUTE_MS } from 'config/constants';
+
+// On Android a later alert replaces the open one without a button press, so an alert counts as open only this long.
+const OPEN_ALERT_TIMEOUT_MS = MINUTE_MS;
+
 /** Returns the handler that tells the visitor about a storage failure, with one alert at a time of each type. */
 export function createStorageFailureHandler(dialogs) {
-  const openAlertTypes = new Set();
+  const expiryTimesByType = new Map();
 
   return function handleStorageFailure({ type, error, retry }) {
     console.warn(`Storage failure of type "${type}"`, error);
-    if (openAlertTypes.has(type)) {
+    if (Date.now() < (expiryTimesByType.get(type) ?? 0)) {
       return;
     }
 
     function closeAlert() {
-      openAlertTypes.delete(type);
+      expiryTimesByType.delete(type);
     }
 
     function closeAlertAndRetry() {
@@ -24,7 +29,7 @@ export function createStorageFailureHandler(dialogs) {
       buttons.push({ text: i18next.t('common.tryAgain'), onPress: closeAlertAndRetry });
     }
 
-    openAlertTypes.add(type);
+    expiryTimesByType.set(type, Date.now() + OPEN_ALERT_TIMEOUT_MS);
     dialogs.showAlert(i18next.t(`storageFailure.${type}.title`), i18next.t(`storageFailure.${type}.message`), buttons);
   };
 }
