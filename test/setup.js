@@ -1,3 +1,5 @@
+const { format } = require('node:util');
+
 require('@shopify/flash-list/jestSetup');
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
@@ -9,3 +11,20 @@ jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock
 require('@date-fns/tz');
 
 require('locales').initializeLocales();
+
+// React reports many faults only through the console. A test that expects a message mocks that method itself.
+const consoleMessages = [];
+
+beforeEach(() => {
+  for (const methodName of ['error', 'warn']) {
+    jest.spyOn(console, methodName).mockImplementation((...values) => consoleMessages.push(format(...values)));
+  }
+});
+
+afterEach(() => {
+  const unexpectedMessages = consoleMessages.splice(0);
+
+  if (unexpectedMessages.length > 0) {
+    throw new Error(`Unexpected console output:\n${unexpectedMessages.join('\n')}`);
+  }
+});

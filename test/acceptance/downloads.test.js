@@ -111,10 +111,15 @@ describe('a downloaded forest in airplane mode', () => {
     await openFavouriteForest();
   }
 
-  it('opens with its hero and the offline banner', async () => {
+  it('opens with its hero', async () => {
     await openOffline(await renderWithDownload(buildWhinlatter()));
 
     expect(queryDownloadedImage(HERO)).toBeOnTheScreen();
+  });
+
+  it('shows the offline banner', async () => {
+    await openOffline(await renderWithDownload(buildWhinlatter()));
+
     expect(getScreen().getByText('Offline — showing saved information from 12 Jan')).toBeOnTheScreen();
   });
 
