@@ -2,7 +2,7 @@ import { getDownloadId } from 'helpers/downloadId';
 
 // downloads/<download id>/
 //   manifest-<revision>.json   the highest revision describes the stored version
-//   <sha256>.<extension>       a verified file
+//   <hash>.<extension>         a verified file
 //   <name>.part                a file that is being written
 //
 // No absolute path is stored, because iOS moves documentDirectory when the app is updated.
