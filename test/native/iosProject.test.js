@@ -63,6 +63,12 @@ describe('Xcode project', () => {
   });
 });
 
+describe('Podfile', () => {
+  it('builds React Native from source, as react-native-navigation does', () => {
+    expect(readFileSync('ios/Podfile', 'utf8')).toContain("ENV['RCT_USE_PREBUILT_RNCORE'] ||= '0'");
+  });
+});
+
 describe('Info.plist', () => {
   it('registers every font', () => {
     expect(infoPlist.UIAppFonts).toEqual(fontFileNames);
