@@ -1,14 +1,17 @@
-import os from 'node:os';
+import { existsSync } from 'node:fs';
 
-import { prepareDatabase } from './stack/database.mjs';
 import { runDevelopmentStack } from './stack/development.mjs';
 import { startApiServer } from './stack/services.mjs';
 
-const DATABASE_URL =
-  process.env.DATABASE_URL || `postgres://${encodeURIComponent(os.userInfo().username)}@localhost/spinney_development`;
-
 await runDevelopmentStack(async ports => {
-  await prepareDatabase(DATABASE_URL);
+  if (!existsSync(new URL('../server/node_modules', import.meta.url))) {
+    throw new Error('server/node_modules is missing. Run "npm ci --prefix server" first.');
+  }
 
-  return startApiServer({ ...ports, databaseUrl: DATABASE_URL });
+  // This module imports the server's packages, so a static import would fail before the check above.
+  const { getDevelopmentDatabaseUrl, prepareDatabase } = await import('./stack/database.mjs');
+  const databaseUrl = getDevelopmentDatabaseUrl();
+  await prepareDatabase(databaseUrl);
+
+  return startApiServer({ ...ports, databaseUrl });
 });

@@ -3,7 +3,7 @@ import noop from 'lodash/noop';
 
 import { BYTES_PER_MB } from 'config/constants';
 
-import { version } from '../../package.json';
+import { version } from '../../app.json';
 import { createFakeCalendar } from '../platform/calendar';
 import { createFakeDialogs } from '../platform/dialogs';
 import { createFakeFileSystem } from '../platform/fileSystem';

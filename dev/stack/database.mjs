@@ -1,7 +1,9 @@
 import { cp, readFile } from 'node:fs/promises';
+import os from 'node:os';
 import path from 'node:path';
 import { parse } from 'csv-parse/sync';
 
+import { loadEnvironment } from '../../server/src/config.js';
 import { createPool } from '../../server/src/database/pool.js';
 import { writeSampleContent } from '../sample-content/index.mjs';
 import { DATA_DIRECTORY, MEDIA_DIRECTORY } from './paths.mjs';
@@ -9,6 +11,13 @@ import { runScript } from './processes.mjs';
 
 const SAMPLE_DIRECTORY = path.join(DATA_DIRECTORY, 'sample-content');
 const SAMPLE_EVENTS_DIRECTORY = path.join(DATA_DIRECTORY, 'sample-events');
+
+/** Reads DATABASE_URL as the server and its tests do: from the environment, then from server/.env. */
+export function getDevelopmentDatabaseUrl() {
+  const userName = encodeURIComponent(os.userInfo().username);
+
+  return loadEnvironment().DATABASE_URL || `postgres://${userName}@localhost/spinney_development`;
+}
 
 /** Runs a script of server/src/cli/ against `databaseUrl`. */
 export function runServerCommand(databaseUrl, scriptName, ...args) {

@@ -23,6 +23,11 @@ function spawnNode(args, { env, isQuiet }) {
   return child;
 }
 
+/** Returns the exit code, the name of the signal that killed `child`, or null while it runs. */
+function getExitStatus(child) {
+  return child.exitCode ?? child.signalCode;
+}
+
 function isListening(url) {
   return fetch(url, { method: 'HEAD' }).then(
     () => true,
@@ -38,19 +43,15 @@ export async function runScript(args, options) {
   }
 }
 
-/** Starts a Node script and resolves when it answers HTTP requests on `port`. */
+/** Starts a Node script and resolves when it answers HTTP requests on `port`, which must be free. */
 export async function startService(args, { port, ...options }) {
   const url = `http://localhost:${port}`;
-  if (await isListening(url)) {
-    throw new Error(`Cannot start ${args[0]}: port ${port} is in use`);
-  }
-
   const child = spawnNode(args, options);
   const exit = once(child, 'exit');
 
-  await waitFor(() => child.exitCode !== null || isListening(url), { interval: POLL_INTERVAL_MS });
-  if (child.exitCode !== null) {
-    throw new Error(`${args[0]} exited with code ${child.exitCode} before listening on port ${port}`);
+  await waitFor(() => getExitStatus(child) !== null || isListening(url), { interval: POLL_INTERVAL_MS });
+  if (getExitStatus(child) !== null) {
+    throw new Error(`${args[0]} exited with status ${getExitStatus(child)} before listening on port ${port}`);
   }
 
   async function stop() {
