@@ -6,14 +6,15 @@ import { doBoundsOverlap } from 'helpers/mapCamera';
 // The map decodes each image whole, which takes up to 67 MB.
 const MAX_OVERLAY_COUNT = 3;
 
-/** Returns `{ uri, bounds, name, forestId }` for each georeferenced map of `trails` that `getFileUri` finds. */
+/** Returns an overlay for each georeferenced map of `trails` that `getFileUri` finds. */
 export function listTrailOverlays(trails, getFileUri) {
   const overlays = trails
     .map(({ mapFileUrl, mapBounds, name, forestId }) => ({
       uri: getFileUri(mapFileUrl),
       bounds: mapBounds,
       name,
-      forestId
+      forestId,
+      mapFileUrl
     }))
     .filter(({ uri, bounds }) => uri && bounds);
 

@@ -9,7 +9,7 @@ describe('listTrailOverlays', () => {
   it('lists a map that two trails share once', () => {
     const trail = { mapFileUrl: '/media/a.jpg', mapBounds: BOUNDS };
 
-    expect(listOverlays([trail, trail])).toEqual([{ uri: 'file:///a.jpg', bounds: BOUNDS }]);
+    expect(listOverlays([trail, trail])).toMatchObject([{ uri: 'file:///a.jpg', bounds: BOUNDS }]);
   });
 
   it('omits a map without bounds', () => {

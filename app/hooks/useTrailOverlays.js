@@ -34,7 +34,6 @@ export function useTrailOverlays(view) {
     overlays,
     overlaysInView,
     drawnOverlays: selectDrawnOverlays(overlaysInView, preferredUri),
-    setPreferredUri,
     zoomToOverlay
   };
 }

@@ -1,8 +1,8 @@
 import { buildContent, buildMediaFile } from '../downloads/content';
 import { renderWithDownload } from '../downloads/steps';
-import { buildAccommodation, buildForest, WHINLATTER_CAR_PARK } from '../factories';
+import { buildAccommodation, buildForest, buildNotice, WHINLATTER_CAR_PARK } from '../factories';
 import { createProblemResponse } from '../fakeApi';
-import { listPinLabels, moveMap, openMap, pressMarker, renderMap } from '../mapSteps';
+import { getCamera, listPinLabels, moveMap, openMap, pressMarker, renderMap } from '../mapSteps';
 import { getScreen, pressButton, pressElement, renderApp } from '../renderApp';
 
 const CONTENT = { forests: [buildForest()], accommodation: [buildAccommodation({ lat: 54.33, lng: -3.02 })] };
@@ -143,6 +143,25 @@ describe('trail maps', () => {
     await pressElement(getScreen().getByRole('radio', { name: 'Summit Trail' }));
 
     expect(getScreen().getByTestId('map-overlay').props.uri).toContain(maps[1].sha256);
+  });
+
+  it('fits the chosen one to the screen', async () => {
+    await renderWithDownload(buildContent({ maps: [buildMediaFile('beck'), buildMediaFile('summit')] }));
+    await openMap();
+    await moveMap({ ...WHINLATTER_CAR_PARK, zoom: 16 });
+
+    await pressElement(getScreen().getByRole('radio', { name: 'Summit Trail' }));
+
+    expect(getCamera().zoom).toBe(14.2);
+  });
+
+  it('names a closed trail above its map', async () => {
+    await renderWithDownload(buildContent({ notices: [buildNotice()] }));
+    await openMap();
+
+    await moveMap(CLOSE_UP_CAMERA);
+
+    expect(getScreen().getByText('Closed: Beck Loop')).toBeOnTheScreen();
   });
 
   it('draws none on the road map', async () => {

@@ -100,6 +100,15 @@ describe('preview', () => {
     expect(getPreview().getByRole('button')).toHaveTextContent(/^Kielder80\.9 km · 4 trailsOpen until 16:00/);
   });
 
+  it('shows a closure instead of the opening hours', async () => {
+    const closures = [{ title: 'Storm damage', startsAt: '2027-01-01T00:00:00.000Z', endsAt: null }];
+    await renderMap({ forests: [{ ...KIELDER, closures }] });
+
+    await pressMarker('Kielder');
+
+    expect(getPreview().getByRole('button')).toHaveTextContent(/4 trailsClosed$/);
+  });
+
   it('highlights the pressed pin', async () => {
     await renderMap(CONTENT);
 

@@ -3,6 +3,7 @@ import { KESWICK, openForest, stallRequests } from '../steps.mjs';
 
 const EDWINSTOWE = { lat: 53.2, lng: -1.05 };
 const PICKERING = { lat: 54.2456, lng: -0.7776 };
+const GRIZEDALE = { lat: 54.33852, lng: -3.02244 };
 const FALSTONE = { lat: 55.18, lng: -2.435 };
 
 async function openLocalMap(app) {
@@ -11,13 +12,13 @@ async function openLocalMap(app) {
   await app.screen.locator('img[src*="/roads/10/"]').first().waitFor();
 }
 
-async function previewDownloadedForest(app) {
-  await openForest(app, 'Dalby Forest');
+async function previewDownloadedForest(app, forestName, markerName = forestName) {
+  await openForest(app, forestName);
   await app.pressButton('Download for offline');
   await app.waitForText('Ready offline');
   await app.pressButton('Back');
   await openLocalMap(app);
-  await getMarker(app, 'Dalby Forest').click();
+  await getMarker(app, markerName).click();
 }
 
 async function openList(app) {
@@ -47,11 +48,20 @@ export default [
     position: FALSTONE,
     run: app => openLocalMap(app).then(() => getMarker(app, 'Dark Sky Cabins').click())
   },
-  { name: 'map-downloaded-forest', position: PICKERING, run: previewDownloadedForest },
+  { name: 'map-downloaded-forest', position: PICKERING, run: app => previewDownloadedForest(app, 'Dalby Forest') },
   {
     name: 'map-trail-maps',
     position: PICKERING,
-    run: app => previewDownloadedForest(app).then(() => app.pressButton('Show trail maps'))
+    run: app => previewDownloadedForest(app, 'Dalby Forest').then(() => app.pressButton('Show trail maps'))
+  },
+  {
+    name: 'map-closed-trail',
+    position: GRIZEDALE,
+    async run(app) {
+      await previewDownloadedForest(app, 'Grizedale', 'Your position');
+      await app.pressButton('Show trail maps');
+      await app.screen.getByRole('radio', { name: 'Crag Top Circuit' }).click();
+    }
   },
   { name: 'map-close-up', position: KESWICK, run: app => openLocalMap(app).then(() => zoomInOnPosition(app, 2)) },
   {

@@ -3,6 +3,7 @@ import MapAttribution from 'components/map/map-attribution';
 import MapControls from 'components/map/map-controls';
 import MapFrame from 'components/map/map-frame';
 import MapStatus from 'components/map/map-status';
+import OverlayClosure from 'components/map/overlay-closure';
 import OverlayPicker from 'components/map/overlay-picker';
 import PositionAge from 'components/map/position-age';
 import PositionMarker from 'components/map/position-marker';
@@ -38,6 +39,9 @@ export default function InteractiveMap({
   const messages = (
     <>
       <MapStatus siteList={siteList} />
+      {trailOverlays.drawnOverlays.map(overlay => (
+        <OverlayClosure key={overlay.uri} overlay={overlay} />
+      ))}
       <PositionAge />
       <ViewHint view={view} hasOverlay={trailOverlays.drawnOverlays.length > 0} />
     </>

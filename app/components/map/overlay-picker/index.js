@@ -4,7 +4,7 @@ import HorizontalList from 'components/common/horizontal-list';
 import FloatingChip from 'components/map/floating-chip';
 
 /** Offers a choice when trail maps cover one another. `trailOverlays` is from useTrailOverlays. */
-export default function OverlayPicker({ trailOverlays: { overlaysInView, drawnOverlays, setPreferredUri } }) {
+export default function OverlayPicker({ trailOverlays: { overlaysInView, drawnOverlays, zoomToOverlay } }) {
   if (drawnOverlays.length === overlaysInView.length) {
     return null;
   }
@@ -18,7 +18,7 @@ export default function OverlayPicker({ trailOverlays: { overlaysInView, drawnOv
           icon={Route}
           isSelected={overlay === drawnOverlays[0]}
           label={overlay.name}
-          onPress={() => setPreferredUri(overlay.uri)}
+          onPress={() => zoomToOverlay(overlay)}
         />
       ))}
     </HorizontalList>
