@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 
+import { MINUTE_MS, SECOND_MS } from 'config/constants';
 import { SCREENS } from 'navigation/screenNames';
 
 import { buildAccommodation, buildForest, buildForestAt } from '../factories';
 import { API_URL } from '../fakeApi';
 import { getCamera, layOutMap, moveMap, renderMap, toggleType } from '../mapSteps';
-import { getScreen, pressButton, renderApp, selectTab } from '../renderApp';
+import { advanceTime, getScreen, pressButton, renderApp, selectTab } from '../renderApp';
 
 const CONTENT = {
   forests: [buildForestAt('Kielder', { lat: 55.234, lng: -2.58 }), buildForest()],
@@ -43,6 +44,17 @@ describe('list toggle', () => {
     await pressButton('List');
 
     expect(listSiteNames()).toEqual(['Kielder', 'Whinlatter', 'Larch Cabins']);
+  });
+
+  it('says that it sorts by the last known position after the signal is lost', async () => {
+    const app = await renderMap(CONTENT);
+    await pressButton('List');
+
+    await app.setPosition(null);
+    await advanceTime(2 * MINUTE_MS);
+    await advanceTime(15 * SECOND_MS);
+
+    expect(getScreen().getByText('Nearest to your last known position')).toBeOnTheScreen();
   });
 
   it("shows a stay's distance and type", async () => {

@@ -21,9 +21,9 @@ import { useStyles } from 'hooks/useStyles';
 
 import createStyles from './styles';
 
-function getOrderName(position, mapCentre) {
+function getOrderName({ position, isPositionCurrent, mapCentre }) {
   if (position) {
-    return 'position';
+    return isPositionCurrent ? 'position' : 'lastKnownPosition';
   }
 
   return mapCentre ? 'mapCentre' : 'name';
@@ -33,19 +33,19 @@ function getOrderName(position, mapCentre) {
 export default function SiteList({ siteList, types, mapCentre, onTypesChange, onShowMap }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
-  const { position, refreshPosition } = usePosition();
+  const { position, status: positionStatus, refreshPosition } = usePosition();
   const now = useNow();
   const sites = useMemo(() => sortSites(siteList.sites, position ?? mapCentre), [siteList.sites, position, mapCentre]);
+
+  const isPositionCurrent = positionStatus === 'found';
+  const orderName = getOrderName({ position, isPositionCurrent, mapCentre });
 
   return (
     <Screen>
       <OfflineBanner isOffline={siteList.isOffline} savedAt={siteList.savedAt} />
       <View style={styles.header}>
-        <ScreenHeader
-          title={t('map.listTitle')}
-          subtitle={sites.length > 0 && t(`map.order.${getOrderName(position, mapCentre)}`)}
-        >
-          {!position && <LocateButton variant="surface" />}
+        <ScreenHeader title={t('map.listTitle')} subtitle={sites.length > 0 && t(`map.order.${orderName}`)}>
+          {!isPositionCurrent && <LocateButton variant="surface" />}
         </ScreenHeader>
         <SiteFilters types={types} onChange={onTypesChange} />
       </View>
