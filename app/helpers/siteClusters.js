@@ -7,8 +7,8 @@ import { fitCamera, getCameraBounds } from 'helpers/mapCamera';
 
 const CLUSTER_OPTIONS = { extent: 256, radius: 48, minZoom: Math.floor(MIN_ZOOM), maxZoom: MAX_ZOOM };
 
-// A map that is asked for zoom 8 can report 7.99.
-const ZOOM_TOLERANCE = 0.2;
+// MapKit fits bounds inside the safe area, so a map that is asked for zoom 8 can stop at 7.75.
+const ZOOM_TOLERANCE = 0.3;
 // Zooming out by this much from an exact fit keeps the sites clear of the controls.
 const FIT_MARGIN_ZOOM = 0.8;
 const MAX_EXPANSION_ZOOM = Math.floor(CLOSE_UP_ZOOM);
