@@ -3,8 +3,15 @@ import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 // The library's Android component reopens the dialog, and resets its selection, whenever a callback prop changes.
-function AndroidDateDialog(pickerProps) {
-  const openDialog = useEffectEvent(() => DateTimePickerAndroid.open(pickerProps));
+function AndroidDateDialog({ onChange, onDismiss, ...otherProps }) {
+  function confirmDate(event, date) {
+    onDismiss();
+    onChange(date);
+  }
+
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({ ...otherProps, mode: 'date', onDismiss, onValueChange: confirmDate })
+  );
 
   useEffect(() => {
     openDialog();
@@ -18,14 +25,15 @@ function AndroidDateDialog(pickerProps) {
 }
 
 /**
- * Open while mounted: an inline calendar on iOS and a dialog on Android. The chosen date keeps value's time of day.
+ * Open while mounted. The chosen date keeps value's time of day. Android's dialog calls `onDismiss` when it closes,
+ * with or without a date. iOS's inline calendar never does, because turning its month wheel also calls `onChange`.
  */
-export function DatePicker({ onChange, ...otherProps }) {
-  const pickerProps = { ...otherProps, mode: 'date', onValueChange: (event, date) => onChange(date) };
-
+export function DatePicker({ onChange, onDismiss, ...otherProps }) {
   if (Platform.OS === 'android') {
-    return <AndroidDateDialog {...pickerProps} />;
+    return <AndroidDateDialog {...otherProps} onChange={onChange} onDismiss={onDismiss} />;
   }
 
-  return <DateTimePicker {...pickerProps} display="inline" />;
+  return (
+    <DateTimePicker {...otherProps} display="inline" mode="date" onValueChange={(event, date) => onChange(date)} />
+  );
 }

@@ -52,6 +52,12 @@ describeOn('android', 'DatePicker', () => {
     expect(PROPS.onDismiss).toHaveBeenCalledTimes(1);
   });
 
+  it('reports a dismissal after a date is chosen', () => {
+    dialog.onValueChange({}, YESTERDAY);
+
+    expect(PROPS.onDismiss).toHaveBeenCalledTimes(1);
+  });
+
   it('does not reopen the dialog when a callback prop changes', () => {
     screen.rerender(<DatePicker {...PROPS} onChange={jest.fn()} />);
 

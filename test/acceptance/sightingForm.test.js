@@ -117,6 +117,14 @@ describe('the date', () => {
     expect(await saveAndGetSightings(app)).toMatchObject([{ seenAt: '2026-10-03T12:00:00.000Z' }]);
   });
 
+  it('keeps an inline picker open after a change', async () => {
+    await renderForm();
+
+    await selectDate('2026-10-03T12:00:00Z');
+
+    expect(getScreen().getByTestId('date-picker')).toBeOnTheScreen();
+  });
+
   it('is limited to the current time', async () => {
     const app = await renderForm({ now: '2027-01-12T12:00:00Z' });
 

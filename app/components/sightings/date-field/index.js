@@ -19,7 +19,6 @@ export default function DateField({ seenAt, onChange }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function selectDate(date) {
-    setIsPickerOpen(false);
     // The picker keeps the time of day, which on today's date can be in the future.
     onChange(min([date, new Date()]).toISOString());
   }
