@@ -20,7 +20,7 @@ const PRIORITY_CITY_NAMES = [
 ];
 
 // GeoNames gives these the population of a whole district.
-const EXCLUDED_NAMES = ['St Peters', 'Rossendale', 'High Peak', 'Fylde', 'Meikle Earnock', 'Coity'];
+const DISTRICT_NAMES = ['St Peters', 'Rossendale', 'High Peak', 'Fylde', 'Meikle Earnock', 'Coity'];
 
 // Model-labelled [lng, lat] anchors: the layers have no park boundaries or names of lakes.
 const NATIONAL_PARK_POSITIONS = {
@@ -55,7 +55,7 @@ const STYLES = {
 };
 
 function isSettlementShown({ name, population, isLondonDistrict }, zoom) {
-  if (EXCLUDED_NAMES.includes(name) || (isLondonDistrict && zoom < MIN_ZOOMS.londonDistricts)) {
+  if (DISTRICT_NAMES.includes(name) || (isLondonDistrict && zoom < MIN_ZOOMS.londonDistricts)) {
     return false;
   }
 
