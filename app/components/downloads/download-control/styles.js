@@ -10,6 +10,6 @@ export default theme => {
     icon,
     lines: { flexShrink: 1 },
     label: { fontVariant: ['tabular-nums'], lineHeight: 20 },
-    progressBar: { height: 4, marginVertical: theme.spacing.xs }
+    progressBar: { backgroundColor: theme.colors.surface, height: 4, marginVertical: theme.spacing.xs }
   });
 };

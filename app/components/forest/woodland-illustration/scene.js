@@ -96,8 +96,8 @@ export function createWoodlandScene(seedText) {
 
   return {
     palette: PALETTES[seed % PALETTES.length],
-    // At a width of 320 pt, this keeps the sun between a card's badge and the buttons of a hero.
-    sun: { cx: getRandom(212, 230), cy: getRandom(70, 105), r: getRandom(20, 26) },
+    // The sun is partly behind the farthest ridge, because a whole white disc looks like one of a hero's buttons.
+    sun: { cx: getRandom(205, 225), cy: getRandom(124, 134), r: getRandom(32, 38) },
     ridgePaths: RIDGES.map(ridge => getRidgePath(ridge, coniferRatio, getRandom))
   };
 }
