@@ -28,11 +28,14 @@ async function downloadForest(testContext, forestName) {
 }
 
 /** The preview shows a downloaded file through a blob: URL, so the browser's HTTP cache cannot supply this image. */
-function getDownloadedImageWidth(container) {
-  return container
-    .locator('img[src^="blob:"]')
-    .first()
-    .evaluate(image => image.decode().then(() => image.naturalWidth));
+function waitForDownloadedImage({ page }, widthPx) {
+  return page.waitForFunction(
+    expectedWidthPx =>
+      [...document.querySelectorAll('[data-testid="visible-screen"] img[src^="blob:"]')].some(
+        image => image.naturalWidth === expectedWidthPx
+      ),
+    widthPx
+  );
 }
 
 it('shows "Update available" and then a closure that an editor published', async testContext => {
@@ -63,7 +66,8 @@ it('opens a downloaded forest with its hero, trail, map and position after the s
 
   await app.waitForText('Beck and Larch Loop');
   await app.waitForText('Offline — showing saved information from');
-  assert.ok((await getDownloadedImageWidth(app.screen)) > 1000);
+  // The hero is drawn over the thumbnail, which is image 0.
+  assert.ok((await getDownloadedImageWidth(app.screen, 1)) > 1000);
 
   await app.pressButton('Beck and Larch Loop');
 
