@@ -27,7 +27,7 @@ export async function dragMap({ page }, start, end) {
 }
 
 /** Spreads two fingers around `{ x, y }`, which zooms in by `zoomChange` levels. */
-async function pinchMap(app, { x, y }, zoomChange) {
+export async function pinchMap(app, { x, y }, zoomChange) {
   const devTools = await app.page.context().newCDPSession(app.page);
 
   for (let step = 0; step <= GESTURE_STEP_COUNT; step++) {

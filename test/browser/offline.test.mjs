@@ -9,6 +9,8 @@ import { openForest } from '../../dev/screenshots/steps.mjs';
 import { setUpStack } from './setUpStack.mjs';
 
 const WHINLATTER_CAR_PARK = { lat: 54.60947, lng: -3.22883 };
+const HERO_WIDTH_PX = 1600;
+const TRAIL_MAP_WIDTH_PX = 2520;
 // The server can answer from its cache for this long after an import.
 const SERVER_CACHE_DELAY_MS = 2000;
 const CLOSURE_CSV =
@@ -66,12 +68,11 @@ it('opens a downloaded forest with its hero, trail, map and position after the s
 
   await app.waitForText('Beck and Larch Loop');
   await app.waitForText('Offline — showing saved information from');
-  // The hero is drawn over the thumbnail, which is image 0.
-  assert.ok((await getDownloadedImageWidth(app.screen, 1)) > 1000);
+  await waitForDownloadedImage(app, HERO_WIDTH_PX);
 
   await app.pressButton('Beck and Larch Loop');
 
-  assert.equal(await getDownloadedImageWidth(app.screen.getByTestId('trail-map')), 2520);
+  await waitForDownloadedImage(app, TRAIL_MAP_WIDTH_PX);
   await app.screen.getByLabel('Your position', { exact: true }).waitFor();
   assert.deepEqual(app.errors, []);
 });

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
-import { afterEach, beforeEach, test } from 'node:test';
+import { afterEach, beforeEach, it } from 'node:test';
 
 import { openApp } from '../../dev/browser/openApp.mjs';
+import { pinchMap } from '../../dev/screenshots/mapSteps.mjs';
 import { setUpStack } from './setUpStack.mjs';
 
 const MAP_CENTRE = { x: 195, y: 220 };
@@ -19,7 +20,11 @@ afterEach(() => app.close());
 
 /** Returns the dot's width on screen, and its centre as percentages of the map image. */
 async function measureDot() {
-  const dot = await app.screen.getByRole('img', { name: 'Your position' }).boundingBox();
+  const dotElement = await app.screen.getByRole('img', { name: 'Your position' }).elementHandle();
+  // While the zoom changes, the two boxes would come from different frames.
+  await dotElement.waitForElementState('stable');
+
+  const dot = await dotElement.boundingBox();
   const map = await app.screen.getByRole('img', { name: 'Map of Beck and Larch Loop' }).boundingBox();
 
   return {
@@ -29,26 +34,14 @@ async function measureDot() {
   };
 }
 
-async function pinchMap() {
-  const devTools = await app.page.context().newCDPSession(app.page);
-  const getTouchPoints = spread =>
-    [-spread, spread].map((offset, id) => ({ id, x: MAP_CENTRE.x + offset, y: MAP_CENTRE.y }));
-
-  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(30) });
-  for (let spread = 40; spread <= 120; spread += 10) {
-    await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: getTouchPoints(spread) });
-  }
-  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
-
 const ZOOM_ACTIONS = {
-  'a pinch': pinchMap,
+  'a pinch': () => pinchMap(app, MAP_CENTRE, 3),
   'a double tap': () => app.page.mouse.dblclick(MAP_CENTRE.x, MAP_CENTRE.y),
   recentring: () => app.pressButton('Centre on my position')
 };
 
 for (const [actionName, zoomMap] of Object.entries(ZOOM_ACTIONS)) {
-  test(`the position dot keeps its size and its map feature after ${actionName}`, async () => {
+  it(`keeps the position dot's size and map feature after ${actionName}`, async () => {
     const expectedDot = await measureDot();
 
     await zoomMap();
