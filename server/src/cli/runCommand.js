@@ -2,10 +2,11 @@ import { loadConfig } from '../config.js';
 import { isDatabaseUnavailableError } from '../database/errors.js';
 import { createPool } from '../database/pool.js';
 
+const INSUFFICIENT_PRIVILEGE_SQLSTATE = '42501';
 const UNDEFINED_TABLE_SQLSTATE = '42P01';
 
 function formatError(error) {
-  if (isDatabaseUnavailableError(error)) {
+  if (isDatabaseUnavailableError(error) || error.code === INSUFFICIENT_PRIVILEGE_SQLSTATE) {
     return `Cannot use the database at DATABASE_URL: ${error.message || error.code}`;
   }
 
@@ -17,19 +18,16 @@ function formatError(error) {
 }
 
 /**
- * Runs command({ config, pool }), then closes the pool. A thrown error prints its message and sets exit code 1.
+ * Runs command({ config, pool }), then closes the pool. A thrown error prints its message and exits with code 1.
  */
 export async function runCommand(command) {
-  let pool;
-
   try {
     const config = loadConfig();
-    pool = createPool(config.databaseUrl);
+    const pool = createPool(config.databaseUrl);
     await command({ config, pool });
+    await pool.end();
   } catch (error) {
-    console.error(formatError(error));
-    process.exitCode = 1;
-  } finally {
-    await pool?.end();
+    // After a SASL error pg leaves its socket open, which would keep the process running.
+    process.stderr.write(`${formatError(error)}\n`, () => process.exit(1));
   }
 }

@@ -16,7 +16,8 @@ const NETWORK_ERROR_CODES = new Set([
 ]);
 
 // pg and pg-pool give these errors no code.
-const DRIVER_MESSAGE_PATTERN = /^(Connection terminated|Query read timeout|timeout exceeded|Client has encountered)/;
+const DRIVER_MESSAGE_PATTERN =
+  /^(Connection terminated|Query read timeout|timeout exceeded|Client has encountered|SASL:)/;
 
 /**
  * Returns true when error means that PostgreSQL is unreachable or overloaded, rather than that the query is wrong.
