@@ -61,7 +61,7 @@ paths:
     get:
       operationId: listEvents
       summary: Events that overlap a period, by start time
-      description: Cancelled events are included. An event that has ended is never returned, whatever `from` is.
+      description: Cancelled events are included. An event leaves within a minute of its end, whatever `from` is.
       parameters:
         - name: forestId
           in: query

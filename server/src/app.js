@@ -8,6 +8,7 @@ import { createForestRoutes } from './forests/routes.js';
 import { createHealthRoutes } from './health/routes.js';
 import { createMiddleware } from './http/middleware.js';
 import { handleError, rejectUnknownRoute } from './http/problems.js';
+import { createResponseCache } from './http/responseCache.js';
 import { createMediaRoutes } from './media/routes.js';
 import { createPlaceRoutes } from './places/routes.js';
 
@@ -19,6 +20,7 @@ export function createApp({
   config,
   logger,
   clock = Date,
+  responseCache = createResponseCache({ pool, clock }),
   feedCache = createFeedCache({ pool, logger, clock })
 }) {
   const app = express();
@@ -26,10 +28,10 @@ export function createApp({
   app.set('trust proxy', config.trustedProxyCount);
   app.use(createMiddleware({ config, logger }));
 
-  app.use(createForestRoutes({ pool, clock }));
+  app.use(createForestRoutes({ pool, clock, responseCache }));
   app.use(createFeedRoutes({ pool, config, feedCache }));
-  app.use('/events', createEventRoutes({ pool, clock }));
-  app.use('/accommodation', createAccommodationRoutes({ pool }));
+  app.use('/events', createEventRoutes({ pool, clock, responseCache }));
+  app.use('/accommodation', createAccommodationRoutes({ pool, responseCache }));
   app.use('/places', createPlaceRoutes({ pool }));
   app.use('/media', createMediaRoutes({ config }));
   app.use('/health', createHealthRoutes({ pool }));

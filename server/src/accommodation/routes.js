@@ -3,13 +3,15 @@ import { Router } from 'express';
 import { parseSearchArea } from '../http/searchArea.js';
 import { selectAccommodation, selectAccommodationInArea } from './queries.js';
 
-export function createAccommodationRoutes({ pool }) {
+export function createAccommodationRoutes({ pool, responseCache }) {
   const router = Router();
 
   router.get('/', async (request, response) => {
     const area = parseSearchArea(request.query);
 
-    response.json(area ? await selectAccommodationInArea(pool, area) : await selectAccommodation(pool));
+    await responseCache.sendJson(request, response, () =>
+      area ? selectAccommodationInArea(pool, area) : selectAccommodation(pool)
+    );
   });
 
   return router;

@@ -4,7 +4,7 @@ import { parseSearchArea } from '../http/searchArea.js';
 import { parsePeriod } from './period.js';
 import { selectEvents } from './queries.js';
 
-export function createEventRoutes({ pool, clock }) {
+export function createEventRoutes({ pool, clock, responseCache }) {
   const router = Router();
 
   router.get('/', async (request, response) => {
@@ -13,7 +13,9 @@ export function createEventRoutes({ pool, clock }) {
     const area = parseSearchArea(request.query);
     const now = new Date(clock.now());
 
-    response.json(await selectEvents(pool, { now, from, to, forestId, category, area, limit, offset }));
+    await responseCache.sendJson(request, response, () =>
+      selectEvents(pool, { now, from, to, forestId, category, area, limit, offset })
+    );
   });
 
   return router;

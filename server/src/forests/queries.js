@@ -117,16 +117,11 @@ export async function selectForest(pool, forestId, now) {
 }
 
 export async function selectContentVersion(pool, forestId) {
-  const { rows } = await pool.query('SELECT content_version FROM forests WHERE id = $1', [forestId]);
+  const { rows } = await pool.query({
+    name: 'selectContentVersion',
+    text: 'SELECT content_version FROM forests WHERE id = $1',
+    values: [forestId]
+  });
 
   return rows[0]?.content_version;
-}
-
-/**
- * Returns the counter that every import increments.
- */
-export async function selectContentRevision(pool) {
-  const { rows } = await pool.query('SELECT revision FROM content_revision');
-
-  return rows[0].revision;
 }

@@ -2,15 +2,13 @@ import { Router } from 'express';
 import createHttpError from 'http-errors';
 
 import { selectContentVersion, selectForest, selectForests } from './queries.js';
-import { createResponseCache, sendBody } from './responseCache.js';
 
 export function createUnknownForestError(forestId) {
   return createHttpError(404, `No forest has the id "${forestId}".`);
 }
 
-export function createForestRoutes({ pool, clock }) {
+export function createForestRoutes({ pool, clock, responseCache }) {
   const router = Router();
-  const cache = createResponseCache({ pool, clock });
 
   async function loadForest(forestId) {
     const forest = await selectForest(pool, forestId, new Date(clock.now()));
@@ -22,18 +20,13 @@ export function createForestRoutes({ pool, clock }) {
     return forest;
   }
 
-  router.get('/forests', async (request, response) => {
-    const body = await cache.getBody('forests', () => selectForests(pool, new Date(clock.now())));
+  router.get('/forests', (request, response) =>
+    responseCache.sendJson(request, response, () => selectForests(pool, new Date(clock.now())))
+  );
 
-    sendBody(request, response, body);
-  });
-
-  router.get('/forests/:forestId', async (request, response) => {
-    const { forestId } = request.params;
-    const body = await cache.getBody(`forests/${forestId}`, () => loadForest(forestId));
-
-    sendBody(request, response, body);
-  });
+  router.get('/forests/:forestId', (request, response) =>
+    responseCache.sendJson(request, response, () => loadForest(request.params.forestId))
+  );
 
   router.get('/version/:forestId', async (request, response) => {
     const { forestId } = request.params;

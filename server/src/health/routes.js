@@ -1,6 +1,6 @@
 import { Router } from 'express';
 
-import { selectContentRevision } from '../forests/queries.js';
+import { selectContentRevision } from '../database/contentRevision.js';
 
 export function createHealthRoutes({ pool }) {
   const router = Router();

@@ -23,6 +23,15 @@ describe('GET /events', () => {
     return getIds(body);
   }
 
+  it('drops a cached event once it has ended', async () => {
+    await insertEvent(pool, { starts_at: '2027-03-01T10:00:00Z', ends_at: '2027-03-01T12:00:30Z' });
+    await getEventIds();
+
+    api.advanceClock(61_000);
+
+    assert.deepEqual(await getEventIds(), []);
+  });
+
   it("returns a cancelled event with its forest's name", async () => {
     await insertEvent(pool, { price_note: '£5', cancelled: true });
 

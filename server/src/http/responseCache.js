@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 
-import { selectContentRevision } from './queries.js';
+import { selectContentRevision } from '../database/contentRevision.js';
 
 // Bounds the delay before an import, or the loss of the database, becomes visible.
 const REVISION_TTL_MS = 500;
@@ -12,6 +12,7 @@ const REVISION_TTL_MS = 500;
 const BODY_TTL_MS = 60_000;
 
 const MAX_CACHE_SIZE_BYTES = 128_000_000;
+const MAX_BODY_COUNT = 20_000;
 
 const gzip = promisify(zlib.gzip);
 
@@ -28,9 +29,22 @@ async function encodeBody(value) {
 }
 
 /**
- * Creates a cache of encoded JSON bodies. Concurrent requests for one key share one call of loadValue.
+ * Sends a body from encodeBody(). Express answers 304 instead when the request's If-None-Match has its ETag.
  */
-export function createResponseCache({ pool, clock }) {
+function sendBody(request, response, body) {
+  response.set({ 'Content-Type': 'application/json; charset=utf-8', ETag: body.etag }).vary('Accept-Encoding');
+
+  if (request.acceptsEncodings('gzip')) {
+    response.set('Content-Encoding', 'gzip').send(body.gzippedJson);
+  } else {
+    response.send(body.json);
+  }
+}
+
+/**
+ * Creates a cache of encoded JSON bodies. Concurrent requests for one URL share one call of loadValue.
+ */
+export function createResponseCache({ pool, clock, bodyTtlMs = BODY_TTL_MS }) {
   const expiryOptions = { perf: clock, ttlResolution: 0 };
 
   const revisions = new LRUCache({
@@ -42,32 +56,24 @@ export function createResponseCache({ pool, clock }) {
 
   const bodies = new LRUCache({
     ...expiryOptions,
-    ttl: BODY_TTL_MS,
+    ttl: bodyTtlMs,
+    max: MAX_BODY_COUNT,
     maxSize: MAX_CACHE_SIZE_BYTES,
-    sizeCalculation: body => body.json.length + body.gzippedJson.length,
+    sizeCalculation: (body, key) => key.length + body.json.length + body.gzippedJson.length,
     // Otherwise the eviction of an entry that is still loading fails the requests that wait for it.
     ignoreFetchAbort: true,
     fetchMethod: async (key, staleBody, { context: loadValue }) => encodeBody(await loadValue())
   });
 
-  async function getBody(key, loadValue) {
+  /**
+   * Sends the result of loadValue(), which may depend only on the request's URL, the content and the clock.
+   */
+  async function sendJson(request, response, loadValue) {
     const revision = await revisions.fetch('revision');
+    const body = await bodies.fetch(`${revision} ${request.originalUrl}`, { context: loadValue });
 
-    return bodies.fetch(`${revision} ${key}`, { context: loadValue });
+    sendBody(request, response, body);
   }
 
-  return { getBody };
-}
-
-/**
- * Sends a body from getBody(). Express answers 304 instead when the request's If-None-Match has its ETag.
- */
-export function sendBody(request, response, body) {
-  response.set({ 'Content-Type': 'application/json; charset=utf-8', ETag: body.etag }).vary('Accept-Encoding');
-
-  if (request.acceptsEncodings('gzip')) {
-    response.set('Content-Encoding', 'gzip').send(body.gzippedJson);
-  } else {
-    response.send(body.json);
-  }
+  return { sendJson };
 }
