@@ -28,12 +28,16 @@ export function useDownload(forest, trail) {
   const bytes = download?.bytes || (trail ? trail.fileSizeBytes : forest.downloadSizeBytes) || 0;
 
   async function startDownload() {
-    const refusal = await downloadManager.requestDownload({ ...target, sizeBytes: bytes });
+    try {
+      const refusal = await downloadManager.requestDownload({ ...target, sizeBytes: bytes });
 
-    if (refusal) {
-      const { title, message } = formatRefusal(refusal, name);
+      if (refusal) {
+        const { title, message } = formatRefusal(refusal, name);
 
-      showMessage(title, message);
+        showMessage(title, message);
+      }
+    } catch {
+      showMessage(t('downloads.startFailed.title'), t('downloads.startFailed.message'));
     }
   }
 

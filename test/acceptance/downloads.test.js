@@ -95,6 +95,16 @@ describe('the download control on Forest detail', () => {
     expect(getScreen().getByText('Ready offline')).toBeOnTheScreen();
   });
 
+  it('reports a failure to read the free storage', async () => {
+    const { platform } = await renderApp(buildWhinlatter());
+    jest.spyOn(platform.fileSystem, 'getFreeBytes').mockRejectedValue(new Error('statfs failed'));
+    await openForest();
+
+    await pressButton(/^Download for offline/);
+
+    expect(platform.dialogs.getAlert().title).toBe("The download didn't start");
+  });
+
   it('refuses a forest over 150 MB', async () => {
     const { platform } = await renderApp(buildWhinlatter({ downloadSizeBytes: 150_000_001 }));
     await openForest();
