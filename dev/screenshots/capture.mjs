@@ -1,6 +1,8 @@
 import { readdir } from 'node:fs/promises';
+import os from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import pMap from 'p-map';
 
 import { launchBrowser } from '../browser/launchBrowser.mjs';
 import { startTemporaryStack } from '../stack/temporaryStack.mjs';
@@ -9,6 +11,9 @@ import { VARIANTS } from './variants.mjs';
 
 const SCENES_URL = new URL('scenes/', import.meta.url);
 const OUTPUT_DIRECTORY = 'reports/screenshots';
+
+// One core is left for the server and Metro.
+const PAGE_COUNT = Math.max(os.availableParallelism() - 1, 1);
 
 const { values: options } = parseArgs({
   options: {
@@ -28,7 +33,7 @@ async function loadScenes(namePrefixes) {
 }
 
 async function captureScenes(browser, previewUrl) {
-  for (const scene of await loadScenes(options.only.split(','))) {
+  async function captureVariants(scene) {
     for (const variantName of options.variants.split(',')) {
       const outputPath = path.join(OUTPUT_DIRECTORY, variantName, `${scene.name}.png`);
       const problems = await captureScene({ browser, previewUrl, scene, variant: VARIANTS[variantName], outputPath });
@@ -39,6 +44,8 @@ async function captureScenes(browser, previewUrl) {
       }
     }
   }
+
+  await pMap(await loadScenes(options.only.split(',')), captureVariants, { concurrency: PAGE_COUNT });
 }
 
 const browser = await launchBrowser();
