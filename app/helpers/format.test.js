@@ -11,7 +11,7 @@ it.each([
 it.each([
   [45, '45\u00a0min'],
   [120, '2\u00a0h'],
-  [105, '1\u00a0h 45\u00a0min']
+  [105, '1\u00a0h\u00a045\u00a0min']
 ])('formats %d minutes as "%s"', (durationMin, expectedText) => {
   expect(formatDuration(durationMin)).toBe(expectedText);
 });

@@ -6,7 +6,7 @@ export default theme => {
   const { button, icon } = createButtonStyles(theme);
 
   return StyleSheet.create({
-    button: { ...button, paddingHorizontal: theme.spacing.md },
+    button: { ...button, paddingHorizontal: theme.spacing.sm },
     icon,
     lines: { flexShrink: 1 },
     label: { fontVariant: ['tabular-nums'], lineHeight: 20 },

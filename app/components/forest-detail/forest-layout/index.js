@@ -11,9 +11,13 @@ import DownloadButton from 'components/downloads/download-button';
 import FavouriteButton from 'components/forest/favourite-button';
 import ForestImage from 'components/forest/forest-image';
 import { useForestActions } from 'hooks/useForestActions';
+import { useStyles } from 'hooks/useStyles';
+
+import createStyles from './styles';
 
 /** The photo and the actions of Forest detail, around its sections. */
 export default function ForestLayout({ forest, onRefresh, children }) {
+  const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const { openDirections, shareForest } = useForestActions(forest);
 
@@ -31,7 +35,12 @@ export default function ForestLayout({ forest, onRefresh, children }) {
       footer={
         <BottomTray>
           <DownloadButton forest={forest} />
-          <Button icon={Navigation} label={t('forest.directions')} onPress={openDirections} />
+          <Button
+            icon={Navigation}
+            label={t('forest.directions')}
+            style={styles.directionsButton}
+            onPress={openDirections}
+          />
         </BottomTray>
       }
       onRefresh={onRefresh}

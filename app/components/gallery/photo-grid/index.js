@@ -1,9 +1,11 @@
 import Hash from 'lucide-react-native/icons/hash';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import Callout from 'components/common/callout';
 import CardList from 'components/common/card-list';
 import PhotoTile from 'components/gallery/photo-tile';
+import { LARGE_FONT_SCALE } from 'config/constants';
 import { useNow } from 'hooks/useNow';
 import { useStyles } from 'hooks/useStyles';
 
@@ -12,6 +14,7 @@ import createStyles from './styles';
 export default function PhotoGrid({ photos, hashtag, onRefresh }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const now = useNow();
   const footer = hashtag && (
     <Callout
@@ -28,7 +31,7 @@ export default function PhotoGrid({ photos, hashtag, onRefresh }) {
       data={photos}
       ItemSeparatorComponent={null}
       ListFooterComponent={footer}
-      numColumns={2}
+      numColumns={fontScale > LARGE_FONT_SCALE ? 1 : 2}
       renderItem={({ item }) => <PhotoTile photo={item} now={now} />}
       onRefresh={onRefresh}
     />

@@ -3,11 +3,10 @@ import range from 'lodash/range';
 import { Children } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { LARGE_FONT_SCALE } from 'config/constants';
 import { useStyles } from 'hooks/useStyles';
 
 import createStyles from './styles';
-
-const LARGE_FONT_SCALE = 1.2;
 
 /** Lays `children` out in equal columns. Large text needs fewer columns, so that no word is split. */
 export default function CardGrid({ maxColumnCount, largeTextColumnCount = 2, children }) {
