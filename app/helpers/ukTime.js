@@ -1,12 +1,16 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import memoize from 'lodash/memoize';
 import memoizeOne from 'memoize-one';
 
-import { DAY_MS, UK_TIME_ZONE } from 'config/constants';
+import { DAY_MS, MINUTE_MS, UK_TIME_ZONE } from 'config/constants';
 
 // In this module, `instant` is a Date, an ISO timestamp or epoch milliseconds, and `date` is a 'YYYY-MM-DD' string.
 // Time zone conversions are memoized because each one calls Intl, which is slow on Android.
+
+function formatUtcDate(epochMs) {
+  return new Date(epochMs).toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
 
 /** Formats `instant` in UK local time with a date-fns `pattern`, whatever the phone's time zone. */
 export function formatUkInstant(instant, pattern) {
@@ -14,7 +18,11 @@ export function formatUkInstant(instant, pattern) {
 }
 
 /** Returns the UK calendar date of `instant`. */
-export const getUkDate = memoizeOne(instant => formatUkInstant(instant, 'yyyy-MM-dd'));
+export const getUkDate = memoizeOne(instant => {
+  const utcTime = new Date(instant);
+
+  return formatUtcDate(utcTime.getTime() + tzOffset(UK_TIME_ZONE, utcTime) * MINUTE_MS);
+});
 
 /** Returns the Date at which UK clocks show `time` ('HH:mm', or '24:00' for the end of the day) on `date`. */
 export const getUkInstant = memoize(
@@ -32,7 +40,7 @@ export function isUkMidnight(instant) {
 }
 
 export function addCalendarDays(date, dayCount) {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 'YYYY-MM-DD'.length);
+  return formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 export function countCalendarDays(startDate, endDate) {
