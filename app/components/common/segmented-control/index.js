@@ -20,7 +20,7 @@ export default function SegmentedControl({ options, value, onChange, style, ...v
           style={[styles.segment, option.value === value && styles.selectedSegment]}
           onPress={() => onChange(option.value)}
         >
-          <Text variant="label" style={styles.label}>
+          <Text variant="label" color={option.value === value ? 'primary' : 'text'} style={styles.label}>
             {option.label}
           </Text>
         </Pressable>
